@@ -1,0 +1,10 @@
+/** Converts an enum value to a label: `partially_filled` becomes "Partially filled". */
+export function formatEnumValue(value: string): string {
+  const words = value.replaceAll('_', ' ');
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
+/** Bounds engine text before layout: `numberOfLines` still measures the whole string. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
+}

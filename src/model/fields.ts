@@ -1,0 +1,108 @@
+/**
+ * Field schemas shared by every model. Each normalizes the variants that engines send and passes
+ * any other value through unchanged, so that validation rejects it. An error message completes
+ * the sentence "expected …".
+ */
+import * as z from 'zod';
+import { parseTimestamp, parseTradingDate } from './timestamps';
+
+const DECIMAL_PATTERN = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
+const NON_FINITE_PATTERN = /^[+-]?(?:nan|inf|infinity)$/i;
+const GO_ZERO_TIME = '0001-01-01T00:00:00Z';
+
+export function normalizeNumber(value: unknown): unknown {
+  if (typeof value === 'string') {
+    const text = value.trim();
+    if (DECIMAL_PATTERN.test(text)) return normalizeNumber(Number(text));
+    return NON_FINITE_PATTERN.test(text) ? null : value;
+  }
+  // Interactive Brokers encodes "unset" as the largest double.
+  if (typeof value === 'number') return Math.abs(value) < Number.MAX_VALUE ? value : null;
+  return value;
+}
+
+/** Wraps a constrained number schema so that it also reads decimal strings. */
+export function createNumberSchema(schema: z.ZodNumber): z.ZodType<number> {
+  return z.preprocess(normalizeNumber, schema);
+}
+
+/** Reads an absent field as null, because Go's `omitempty` and Pydantic's `exclude_none` omit it. */
+export function createOptionalSchema<Value>(schema: z.ZodType<Value>): z.ZodType<Value | null> {
+  return schema.nullable().default(null);
+}
+
+export const amountSchema = createNumberSchema(z.number('a number'));
+
+/** A required field whose value the engine may not know. */
+export const nullableAmountSchema = z.preprocess(normalizeNumber, z.number('a number').nullable());
+
+export const countSchema = createNumberSchema(z.int('a whole number').min(0, '0 or more'));
+
+export const textSchema = z.string('text');
+
+export const nameSchema = z.string('text').trim().min(1, 'text that is not empty');
+
+/** Text that engines also send as a number: an id, a cursor or a version. */
+export const idSchema = z.preprocess(
+  (value) => (typeof value === 'number' ? String(value) : value),
+  z.string('text or a number'),
+);
+
+/** Outputs epoch milliseconds. */
+export const timestampSchema = z.preprocess(
+  (value) => parseTimestamp(value)?.epochMs ?? null,
+  z.number('a date and time'),
+);
+
+export const optionalTimestampSchema = z
+  .preprocess((value) => (value === GO_ZERO_TIME ? null : value), timestampSchema.nullable())
+  .default(null);
+
+/** Outputs YYYY-MM-DD. */
+export const tradingDateSchema = z.preprocess(parseTradingDate, z.string('a date'));
+
+export function createArraySchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  // Go encodes an empty slice as null.
+  return z.preprocess((value) => (value === null ? [] : value), z.array(itemSchema, 'a list'));
+}
+
+type EnumAliases = Readonly<Record<string, string>>;
+
+/** Maps `OrderStatus.PARTIALLY_FILLED`, `PartiallyFilled` and `partially-filled` to one value. */
+function createEnumNormalizer(
+  values: readonly string[],
+  aliases: EnumAliases,
+): (value: unknown) => unknown {
+  const valuesByName = new Map([
+    ...values.map((value) => [value.toLowerCase(), value] as const),
+    ...Object.entries(aliases),
+  ]);
+  return (value) => {
+    if (typeof value !== 'string' || values.includes(value)) return value;
+    const name = value
+      .trim()
+      .replace(/^[A-Za-z]\w*\./, '')
+      .replace(/([a-z])([A-Z])/g, '$1_$2')
+      .replace(/[\s-]+/g, '_')
+      .toLowerCase();
+    return valuesByName.get(name) ?? name;
+  };
+}
+
+export function createEnumSchema<const Value extends string>(
+  values: readonly Value[],
+  aliases: Readonly<Record<string, NoInfer<Value>>> = {},
+): z.ZodType<Value> {
+  return z.preprocess(
+    createEnumNormalizer(values, aliases),
+    z.enum(values, `one of ${values.join(', ')}`),
+  );
+}
+
+/** An enum that also accepts values outside `values`, in lower snake case. */
+export function createOpenEnumSchema(
+  values: readonly string[],
+  aliases: EnumAliases = {},
+): z.ZodType<string> {
+  return z.preprocess(createEnumNormalizer(values, aliases), nameSchema).meta({ enum: values });
+}

@@ -1,0 +1,36 @@
+import * as z from 'zod';
+import {
+  createOpenEnumSchema,
+  createOptionalSchema,
+  idSchema,
+  nameSchema,
+  nullableAmountSchema,
+  timestampSchema,
+} from './fields';
+
+const optionalPriceSchema = createOptionalSchema(nullableAmountSchema);
+
+export const orderSchema = z.object({
+  id: idSchema,
+  symbol: nameSchema,
+  side: createOpenEnumSchema(['buy', 'sell']),
+  type: createOpenEnumSchema(['market', 'limit', 'stop', 'stop_limit']),
+  qty: nullableAmountSchema,
+  filledQty: nullableAmountSchema,
+  limitPrice: optionalPriceSchema,
+  stopPrice: optionalPriceSchema,
+  filledAvgPrice: optionalPriceSchema,
+  status: createOpenEnumSchema(['new', 'partially_filled', 'filled', 'canceled', 'rejected'], {
+    cancelled: 'canceled',
+  }),
+  submittedAt: timestampSchema,
+});
+
+export type Order = z.output<typeof orderSchema>;
+
+const TERMINAL_STATUSES = ['filled', 'canceled', 'rejected', 'expired', 'replaced'];
+
+/** An unknown status counts as working: the order may still fill. */
+export function isWorkingOrder(order: Order): boolean {
+  return !TERMINAL_STATUSES.includes(order.status);
+}

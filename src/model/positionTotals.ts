@@ -1,0 +1,27 @@
+import { sumValues } from './arithmetic';
+import type { List } from './list';
+import type { Position } from './position';
+
+export interface Total {
+  /** The sum of the known values. Null when positions exist and no value is known. */
+  value: number | null;
+  /** Positions that the sum omits: unreadable rows, and rows whose value is null. */
+  missingCount: number;
+}
+
+export function sumPositions(
+  positions: List<Position>,
+  field: 'marketValue' | 'unrealizedPnl',
+): Total {
+  const values = positions.items
+    .map((position) => position[field])
+    .filter((value) => value !== null);
+  const missingCount = positions.items.length - values.length + positions.invalidCount;
+  const isUnknown = values.length === 0 && missingCount > 0;
+  return { value: isUnknown ? null : sumValues(values), missingCount };
+}
+
+/** Includes unreadable rows: each is a position at the broker. */
+export function countPositions(positions: List<Position>): number {
+  return positions.items.length + positions.invalidCount;
+}

@@ -1,0 +1,43 @@
+import * as z from 'zod';
+import {
+  createArraySchema,
+  createEnumSchema,
+  createNumberSchema,
+  createOpenEnumSchema,
+  createOptionalSchema,
+  idSchema,
+  nameSchema,
+  textSchema,
+  timestampSchema,
+} from './fields';
+
+export const SIGNAL_ACTIONS = ['BUY', 'EXIT', 'IGNORE'] as const;
+export const CHECK_KEYS = ['trend', 'vwap', 'rsi', 'macd', 'volume', 'htf'] as const;
+
+const CONFIDENCE_RANGE = 'a number from 0 to 100';
+
+const checkSchema = z.object({
+  key: createOpenEnumSchema(CHECK_KEYS),
+  result: createEnumSchema(['pass', 'fail', 'na'], { 'n/a': 'na', n_a: 'na' }),
+  value: createOptionalSchema(idSchema),
+  note: createOptionalSchema(textSchema),
+});
+
+export const signalSchema = z.object({
+  id: idSchema,
+  symbol: nameSchema,
+  action: createEnumSchema(SIGNAL_ACTIONS),
+  confidence: createNumberSchema(z.number(CONFIDENCE_RANGE).min(0).max(100)),
+  reason: textSchema,
+  createdAt: timestampSchema,
+  checks: createArraySchema(checkSchema),
+});
+
+export type Check = z.output<typeof checkSchema>;
+export type Signal = z.output<typeof signalSchema>;
+export type SignalAction = Signal['action'];
+
+/** Includes more than `id`, because an engine's id counter can restart with its process. */
+export function getSignalKey(signal: Signal): string {
+  return `${signal.id}|${signal.symbol}|${signal.createdAt}`;
+}
