@@ -1,0 +1,65 @@
+import type { Account } from '@/model/account';
+import type { OrderFilter } from '@/model/filters';
+import type { List } from '@/model/list';
+import type { Order } from '@/model/order';
+import type { PerformanceStats } from '@/model/performance';
+import type { Position } from '@/model/position';
+import type { RiskSnapshot } from '@/model/risk';
+import type { EngineStatus } from '@/model/status';
+import { useSession } from '@/session/SessionContext';
+import {
+  defineAccountQuery,
+  defineOrdersQuery,
+  definePerformanceQuery,
+  definePositionsQuery,
+  defineRiskQuery,
+  defineStatusQuery,
+} from './queryDefinitions';
+import {
+  useEngineQuery,
+  useRefreshIntervalMs,
+  type EngineQuery,
+  type EngineQueryOptions,
+} from './useEngineQuery';
+
+const PERFORMANCE_INTERVAL_MS = 300_000;
+const SECONDARY_RISK_INTERVAL_COUNT = 3;
+
+export function useStatus(): EngineQuery<EngineStatus> {
+  const status = useEngineQuery(defineStatusQuery(useSession().client));
+  // The unreadable field can be the mode, so the previous status is not "last known": it is wrong.
+  return status.error?.kind === 'malformed'
+    ? { ...status, data: undefined, staleDataTime: null }
+    : status;
+}
+
+export function useAccount(): EngineQuery<Account> {
+  return useEngineQuery(defineAccountQuery(useSession().client));
+}
+
+export function usePositions(options?: EngineQueryOptions): EngineQuery<List<Position>> {
+  return useEngineQuery(definePositionsQuery(useSession().client), options);
+}
+
+export function useOrders(
+  filter: OrderFilter,
+  options?: EngineQueryOptions,
+): EngineQuery<List<Order>> {
+  return useEngineQuery(defineOrdersQuery(useSession().client, filter), options);
+}
+
+/** For the Risk tab. */
+export function useRisk(): EngineQuery<RiskSnapshot> {
+  return useEngineQuery(defineRiskQuery(useSession().client));
+}
+
+/** For every other screen: polls at every third refresh. */
+export function useSecondaryRisk(): EngineQuery<RiskSnapshot> {
+  const intervalMs = useRefreshIntervalMs() * SECONDARY_RISK_INTERVAL_COUNT;
+  return useEngineQuery(defineRiskQuery(useSession().client), { intervalMs });
+}
+
+export function usePerformance(days: number): EngineQuery<PerformanceStats> {
+  const definition = definePerformanceQuery(useSession().client, days);
+  return useEngineQuery(definition, { intervalMs: PERFORMANCE_INTERVAL_MS });
+}

@@ -1,0 +1,59 @@
+import type { QueryKey } from '@tanstack/react-query';
+import type { EngineClient } from '@/engine/EngineClient';
+import type { Account } from '@/model/account';
+import { matchesOrderFilter, type OrderFilter } from '@/model/filters';
+import type { List } from '@/model/list';
+import type { Order } from '@/model/order';
+import type { PerformanceStats } from '@/model/performance';
+import type { Position } from '@/model/position';
+import type { RiskSnapshot } from '@/model/risk';
+import type { EngineStatus } from '@/model/status';
+import { queryKeys } from '@/session/queryKeys';
+
+export interface QueryDefinition<Data> {
+  queryKey: QueryKey;
+  queryFn: (context: { signal: AbortSignal }) => Promise<Data>;
+  gcTime?: number;
+  structuralSharing?: (previous: unknown, next: unknown) => unknown;
+}
+
+export function defineStatusQuery(client: EngineClient): QueryDefinition<EngineStatus> {
+  return { queryKey: queryKeys.status, queryFn: ({ signal }) => client.getStatus(signal) };
+}
+
+export function defineAccountQuery(client: EngineClient): QueryDefinition<Account> {
+  return { queryKey: queryKeys.account, queryFn: ({ signal }) => client.getAccount(signal) };
+}
+
+export function definePositionsQuery(client: EngineClient): QueryDefinition<List<Position>> {
+  return { queryKey: queryKeys.positions, queryFn: ({ signal }) => client.getPositions(signal) };
+}
+
+export function defineRiskQuery(client: EngineClient): QueryDefinition<RiskSnapshot> {
+  return { queryKey: queryKeys.risk, queryFn: ({ signal }) => client.getRisk(signal) };
+}
+
+/** The result is newest first, and matches `filter` even if the engine ignores it. */
+export function defineOrdersQuery(
+  client: EngineClient,
+  filter: OrderFilter,
+): QueryDefinition<List<Order>> {
+  return {
+    queryKey: queryKeys.orders(filter),
+    async queryFn({ signal }) {
+      const orders = await client.getOrders(filter, signal);
+      const items = orders.items.filter((order) => matchesOrderFilter(order, filter));
+      return { ...orders, items: items.sort((a, b) => b.submittedAt - a.submittedAt) };
+    },
+  };
+}
+
+export function definePerformanceQuery(
+  client: EngineClient,
+  days: number,
+): QueryDefinition<PerformanceStats> {
+  return {
+    queryKey: queryKeys.performance(days),
+    queryFn: ({ signal }) => client.getPerformance(days, signal),
+  };
+}
