@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { useTintColor, type Tone } from './theme';
+import { RADIUS } from './tokens';
+
+interface ChipProps {
+  label: string;
+  tone: Tone;
+  accessibilityLabel?: string;
+}
+
+export function Chip({ label, tone, accessibilityLabel }: ChipProps): ReactElement {
+  return (
+    <View style={[styles.chip, { backgroundColor: useTintColor(tone) }]}>
+      <Text
+        variant="label"
+        weight="semibold"
+        tone={tone}
+        numberOfLines={1}
+        aria-label={accessibilityLabel}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: '100%', borderRadius: RADIUS.pill, paddingHorizontal: 9, paddingVertical: 5 },
+  label: { letterSpacing: 0.5 },
+});

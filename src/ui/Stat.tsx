@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FittedFigure } from './FittedFigure';
+import { layoutStyles } from './layoutStyles';
+import { TextSkeleton } from './Skeleton';
+import { Text } from './Text';
+import type { Tone } from './theme';
+
+interface StatProps {
+  label: string;
+  /** Undefined shows a skeleton. */
+  value?: string;
+  tone?: Tone;
+  variant?: 'figure' | 'heading';
+  /** A caveat about the value. */
+  note?: string;
+}
+
+/** A labeled figure. Screen readers read it as one element. */
+export function Stat({ label, value, tone, variant = 'figure', note }: StatProps): ReactElement {
+  return (
+    <View accessible style={[layoutStyles.fill, styles.stat]}>
+      <Text variant="caption" tone="secondary">
+        {label}
+      </Text>
+      {value === undefined ? (
+        <TextSkeleton variant={variant} width="70%" />
+      ) : (
+        <FittedFigure text={value} variant={variant} tone={tone} />
+      )}
+      {note !== undefined && (
+        <Text variant="label" tone="warning">
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Lays out its `Stat` children as equal columns. */
+export function StatRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  stat: { gap: 2 },
+  row: { flexDirection: 'row', gap: 12 },
+});
