@@ -7,6 +7,7 @@ import {
   nullableAmountSchema,
   timestampSchema,
 } from './fields';
+import { assignUniqueKeys, type Keyed } from './list';
 
 const optionalPriceSchema = createOptionalSchema(nullableAmountSchema);
 
@@ -33,4 +34,9 @@ const TERMINAL_STATUSES = ['filled', 'canceled', 'rejected', 'expired', 'replace
 /** An unknown status counts as working: the order may still fill. */
 export function isWorkingOrder(order: Order): boolean {
   return !TERMINAL_STATUSES.includes(order.status);
+}
+
+/** Order ids can repeat (Interactive Brokers gives every manual order id 0), so a key has more. */
+export function assignOrderKeys(orders: readonly Order[]): Keyed<Order>[] {
+  return assignUniqueKeys(orders, (order) => `${order.id}|${order.symbol}|${order.submittedAt}`);
 }

@@ -13,5 +13,7 @@ export const statusSchema = z.object({
 });
 
 export type EngineStatus = z.output<typeof statusSchema>;
+/** A status without the field that changes on every read. */
+export type StatusSummary = Omit<EngineStatus, 'serverTime'>;
 export type EngineState = EngineStatus['state'];
 export type TradingMode = EngineStatus['mode'];

@@ -5,7 +5,7 @@ import type { Order } from '@/model/order';
 import type { PerformanceStats } from '@/model/performance';
 import type { Position } from '@/model/position';
 import type { RiskSnapshot } from '@/model/risk';
-import type { EngineStatus } from '@/model/status';
+import type { StatusSummary } from '@/model/status';
 import { useSession } from '@/session/SessionContext';
 import {
   defineAccountQuery,
@@ -25,7 +25,7 @@ import {
 const PERFORMANCE_INTERVAL_MS = 300_000;
 const SECONDARY_RISK_INTERVAL_COUNT = 3;
 
-export function useStatus(): EngineQuery<EngineStatus> {
+export function useStatus(): EngineQuery<StatusSummary> {
   const status = useEngineQuery(defineStatusQuery(useSession().client));
   // The unreadable field can be the mode, so the previous status is not "last known": it is wrong.
   return status.error?.kind === 'malformed'
@@ -62,4 +62,10 @@ export function useSecondaryRisk(): EngineQuery<RiskSnapshot> {
 export function usePerformance(days: number): EngineQuery<PerformanceStats> {
   const definition = definePerformanceQuery(useSession().client, days);
   return useEngineQuery(definition, { intervalMs: PERFORMANCE_INTERVAL_MS });
+}
+
+/** The status, or null if it is unknown or stale. */
+export function useFreshStatus(): StatusSummary | null {
+  const { data: status, isFresh } = useStatus();
+  return isFresh && status ? status : null;
 }

@@ -7,18 +7,28 @@ import type { Order } from '@/model/order';
 import type { PerformanceStats } from '@/model/performance';
 import type { Position } from '@/model/position';
 import type { RiskSnapshot } from '@/model/risk';
-import type { EngineStatus } from '@/model/status';
+import type { StatusSummary } from '@/model/status';
 import { queryKeys } from '@/session/queryKeys';
 
 export interface QueryDefinition<Data> {
   queryKey: QueryKey;
   queryFn: (context: { signal: AbortSignal }) => Promise<Data>;
+  select?: (data: Data) => Data;
   gcTime?: number;
   structuralSharing?: (previous: unknown, next: unknown) => unknown;
 }
 
-export function defineStatusQuery(client: EngineClient): QueryDefinition<EngineStatus> {
-  return { queryKey: queryKeys.status, queryFn: ({ signal }) => client.getStatus(signal) };
+/** Keeps a poll that changes only `serverTime` from rendering. `useServerClockValue` reads it. */
+function omitServerTime(status: StatusSummary): StatusSummary & { serverTime: undefined } {
+  return { ...status, serverTime: undefined };
+}
+
+export function defineStatusQuery(client: EngineClient): QueryDefinition<StatusSummary> {
+  return {
+    queryKey: queryKeys.status,
+    queryFn: ({ signal }) => client.getStatus(signal),
+    select: omitServerTime,
+  };
 }
 
 export function defineAccountQuery(client: EngineClient): QueryDefinition<Account> {

@@ -1,8 +1,8 @@
-import { QueryCache, QueryClient, type NetworkMode, type Query } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type NetworkMode } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 import { toEngineError } from '@/engine/EngineError';
-import type { EngineStatus } from '@/model/status';
-import { queryKeys } from './queryKeys';
+import type { TradingMode } from '@/model/status';
+import { isStatusQuery, subscribeToStatus } from './subscribeToStatus';
 
 /** Bounds `Retry-After`: a wrong value must not stop polling for good, or overflow a timer. */
 const MAX_RETRY_AFTER_MS = 3_600_000;
@@ -19,21 +19,17 @@ export function createPollingStore(): StoreApi<PollingState> {
   return createStore<PollingState>(() => ({ isTokenRejected: false, resumeTime: 0 }));
 }
 
-function isStatusQuery(query: Pick<Query, 'queryKey'>): boolean {
-  return query.queryKey[0] === queryKeys.status[0];
-}
-
 /** Applies the effects of a status response on the other queries. */
 function observeStatus(queryClient: QueryClient): void {
-  let previousMode: EngineStatus['mode'] | undefined;
+  let previousMode: TradingMode | undefined;
   let hasFailed = false;
 
-  queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || !isStatusQuery(event.query as Query)) return;
-    if (event.action.type === 'error') hasFailed = true;
-    if (event.action.type !== 'success') return;
-
-    const { mode } = event.action.data as EngineStatus;
+  subscribeToStatus(queryClient, (status) => {
+    if (!status) {
+      hasFailed = true;
+      return;
+    }
+    const { mode } = status;
     if (previousMode && previousMode !== mode) {
       // Paper and live are different accounts. A reset also cancels the reads in flight.
       void queryClient.resetQueries({ predicate: (query) => !isStatusQuery(query) });

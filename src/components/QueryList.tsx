@@ -1,0 +1,88 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { List } from '@/model/list';
+import type { EngineQuery } from '@/queries/useEngineQuery';
+import { layoutStyles } from '@/ui/layoutStyles';
+import { MutedContext } from '@/ui/theme';
+import { OPACITY, SPACING } from '@/ui/tokens';
+import { InvalidRowsNotice } from './EngineErrorViews';
+import { QueryPlaceholder, StaleDataNotice } from './QueryContent';
+import { ScreenScrollView } from './ScreenScrollView';
+import { useRefreshControl } from './useRefreshControl';
+
+interface QueryListProps<Row> extends Omit<FlashListProps<Row>, 'data' | 'keyExtractor'> {
+  query: EngineQuery<List<unknown>>;
+  /** What the query reads, such as "Positions". */
+  subject: string;
+  rows: readonly Row[];
+  /** Scrolls with the rows, and is shown only when the query has data. */
+  header?: ReactNode;
+  skeleton: ReactNode;
+  /** Shown when the response is readable and has no rows. */
+  emptyState: ReactNode;
+}
+
+function getRowKey(row: { key: string }): string {
+  return row.key;
+}
+
+/** A virtualized list with the states of `QueryContent`, pull to refresh and scroll to top. */
+export function QueryList<Row extends { key: string }>({
+  query,
+  subject,
+  rows,
+  header,
+  skeleton,
+  emptyState,
+  ...listProps
+}: QueryListProps<Row>): ReactElement {
+  const listRef = useRef<FlashListRef<Row>>(null);
+  useScrollToTop(listRef);
+  const refreshControl = useRefreshControl();
+  const { data: list, isPreviousData } = query;
+
+  const listHeader = list && (
+    <View style={styles.header}>
+      <StaleDataNotice query={query} />
+      <InvalidRowsNotice list={list} />
+      {header}
+    </View>
+  );
+
+  return (
+    <MutedContext value={query.staleDataTime !== null}>
+      <View aria-busy={isPreviousData} style={[layoutStyles.fill, isPreviousData && styles.dimmed]}>
+        {list && rows.length > 0 ? (
+          <FlashList
+            ref={listRef}
+            data={rows}
+            keyExtractor={getRowKey}
+            ListHeaderComponent={listHeader}
+            refreshControl={refreshControl}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+            {...listProps}
+          />
+        ) : (
+          <ScreenScrollView>
+            {listHeader}
+            {!list && (
+              <QueryPlaceholder query={query} subject={subject} skeleton={skeleton} isFullScreen />
+            )}
+            {/* An unreadable list is not an empty one. */}
+            {list?.invalidCount === 0 && emptyState}
+          </ScreenScrollView>
+        )}
+      </View>
+    </MutedContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.screenMargin, paddingBottom: SPACING.screenMargin },
+  header: { gap: SPACING.cardGap },
+  dimmed: { opacity: OPACITY.dimmed },
+});
