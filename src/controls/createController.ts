@@ -1,0 +1,165 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { ControlAction } from '@/model/control';
+import { showsControlEffect } from '@/model/controlRules';
+import type { List } from '@/model/list';
+import type { Position } from '@/model/position';
+import type { TradingMode } from '@/model/status';
+import { queryKeys } from '@/session/queryKeys';
+import { subscribeToStatus } from '@/session/subscribeToStatus';
+import {
+  checkConfirmation,
+  getLastKnownStatus,
+  type Confirmation,
+  type ControlContext,
+  type NotSentReason,
+} from './checkConfirmation';
+import { postControl, type ControlOutcome, type ControlRequest } from './ControlRequest';
+import { createFlattenTracker, type FlattenTracker } from './flatten/createFlattenTracker';
+
+const MAX_STOP_WAIT_MS = 2000;
+const DEMO_PENDING_MS = 700;
+
+export interface ControllerState {
+  /** Confirmed, and being checked or awaiting a response. */
+  pendingActions: readonly ControlAction[];
+  /** The request that was sent last. */
+  lastRequest: ControlRequest | null;
+}
+
+/** The only sender of controls. It sends each confirmation at most once, and queues nothing. */
+export interface Controller {
+  store: StoreApi<ControllerState>;
+  flattenTracker: FlattenTracker;
+  /** Resolves when sending starts, before the response. A repeat of a pending action is ignored. */
+  confirm: (confirmation: Confirmation) => Promise<'sending' | 'duplicate' | NotSentReason>;
+  getLastKnownMode: () => TradingMode | null;
+  /** Starts matching later reads against the requests. Returns the function that stops it. */
+  observeEffects: () => () => void;
+}
+
+function waitForDuration(durationMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
+}
+
+export function createController(
+  context: ControlContext,
+  onOutcome: (request: ControlRequest) => void,
+): Controller {
+  const { session, services } = context;
+  const { queryClient } = session;
+  const store = createStore<ControllerState>(() => ({ pendingActions: [], lastRequest: null }));
+  const flattenTracker = createFlattenTracker();
+
+  function getLastKnownMode(): TradingMode | null {
+    return getLastKnownStatus(context)?.mode ?? null;
+  }
+
+  /** Returns false if `action` is already pending. */
+  function acquireAction(action: ControlAction): boolean {
+    const { pendingActions } = store.getState();
+    if (pendingActions.includes(action)) return false;
+    store.setState({ pendingActions: [...pendingActions, action] });
+    return true;
+  }
+
+  function releaseAction(action: ControlAction): void {
+    store.setState(({ pendingActions }) => ({
+      pendingActions: pendingActions.filter((other) => other !== action),
+    }));
+  }
+
+  function reportOutcome(request: ControlRequest): void {
+    if (store.getState().lastRequest?.requestId === request.requestId)
+      store.setState({ lastRequest: request });
+    onOutcome(request);
+  }
+
+  function refreshQueries(): void {
+    void queryClient.invalidateQueries({ type: 'inactive', refetchType: 'none' });
+    void queryClient.refetchQueries({ type: 'active' });
+  }
+
+  async function getOutcome(request: ControlRequest): Promise<ControlOutcome> {
+    if (session.kind === 'demo') {
+      await waitForDuration(DEMO_PENDING_MS);
+      return { status: 'demo', message: null };
+    }
+    // Android runs five requests per host, so stalled reads would queue the control behind them.
+    void queryClient.cancelQueries();
+    return postControl(session.client, request);
+  }
+
+  /** The caller has acquired `action`. */
+  async function sendAction(action: ControlAction): Promise<void> {
+    const positions = queryClient.getQueryData<List<Position>>(queryKeys.positions)?.items ?? [];
+    const pendingRequest: ControlRequest = {
+      requestId: services.createId(),
+      action,
+      sentAt: Date.now(),
+      statusBefore: getLastKnownStatus(context),
+      status: 'pending',
+      message: null,
+    };
+    store.setState({ lastRequest: pendingRequest });
+
+    const request = { ...pendingRequest, ...(await getOutcome(pendingRequest)) };
+    if (action === 'flatten' && (request.status === 'accepted' || request.status === 'failed')) {
+      flattenTracker.startRun(request, positions);
+      flattenTracker.recordMode(getLastKnownMode());
+    }
+    releaseAction(action);
+    reportOutcome(request);
+    refreshQueries();
+  }
+
+  async function findNotSentReason(confirmation: Confirmation): Promise<NotSentReason | null> {
+    if (session.kind === 'demo') return null;
+    const reason = await checkConfirmation(context, confirmation);
+    if (reason || !confirmation.shouldStopFirst || !acquireAction('stop')) return reason;
+
+    await Promise.race([sendAction('stop'), waitForDuration(MAX_STOP_WAIT_MS)]);
+    // The hold is complete and Stop is sent, so closing the sheet no longer cancels the flatten.
+    return checkConfirmation(context, {
+      ...confirmation,
+      abortSignal: new AbortController().signal,
+    });
+  }
+
+  const confirm: Controller['confirm'] = async (confirmation) => {
+    const { action } = confirmation;
+    if (!acquireAction(action)) return 'duplicate';
+    const reason = await findNotSentReason(confirmation);
+    if (reason) releaseAction(action);
+    else void sendAction(action);
+    return reason ?? 'sending';
+  };
+
+  function confirmLastRequest(hasEffect: (request: ControlRequest) => boolean): void {
+    const { lastRequest } = store.getState();
+    if (lastRequest?.status === 'failed' && hasEffect(lastRequest)) {
+      reportOutcome({ ...lastRequest, status: 'confirmed', message: null });
+    }
+  }
+
+  function observeEffects(): () => void {
+    const unsubscribeStatus = subscribeToStatus(queryClient, (status) => {
+      if (!status) return;
+      flattenTracker.recordMode(status.mode);
+      confirmLastRequest(({ action, statusBefore }) =>
+        showsControlEffect(action, statusBefore, status),
+      );
+    });
+    const unsubscribeFlatten = flattenTracker.store.subscribe(({ run }, previous) => {
+      if (!run?.progress.isFlat || previous.run?.progress.isFlat) return;
+      confirmLastRequest(({ requestId }) => requestId === run.request.requestId);
+      refreshQueries();
+    });
+    return () => {
+      unsubscribeStatus();
+      unsubscribeFlatten();
+      flattenTracker.clearRun();
+    };
+  }
+
+  return { store, flattenTracker, confirm, getLastKnownMode, observeEffects };
+}

@@ -1,0 +1,60 @@
+import type { EngineClient } from '@/engine/EngineClient';
+import type { FlattenSnapshot } from '@/model/flattenProgress';
+import { isWorkingOrder } from '@/model/order';
+import { useEngineQuery } from '@/queries/useEngineQuery';
+import { useSession } from '@/session/SessionContext';
+import { useController } from '../ControllerProvider';
+import type { ControlRequest } from '../ControlRequest';
+import type { FlattenRun } from './createFlattenTracker';
+
+/** At most 90 requests a minute, which is under half of Alpaca's limit of 200. */
+const CLOSING_INTERVAL_MS = 2000;
+
+async function readSnapshot(
+  client: EngineClient,
+  request: ControlRequest,
+  abortSignal: AbortSignal,
+): Promise<FlattenSnapshot> {
+  // Orders are read first, so an order that fills between the two reads appears in at least one.
+  const openOrders = await client.getOrders('open', abortSignal);
+  const positions = await client.getPositions(abortSignal);
+
+  const workingSymbols = new Set(
+    openOrders.items.filter(isWorkingOrder).map((order) => order.symbol),
+  );
+  const isEveryPositionClosing = positions.items.every(({ symbol }) => workingSymbols.has(symbol));
+  // The order history only explains a position that remains open, so its failure is not an error.
+  const allOrders = isEveryPositionClosing
+    ? null
+    : await client.getOrders('all', abortSignal).catch(() => null);
+  const startTime = request.statusBefore?.serverTime ?? request.sentAt;
+  const rejectedOrders = allOrders?.items.filter(
+    (order) => order.status === 'rejected' && order.submittedAt >= startTime,
+  );
+  return { openOrders, positions, rejectedOrders: rejectedOrders ?? [] };
+}
+
+/** Polls the progress of `run`. Returns true while that progress is stale. */
+export function useFlattenPolling(run: FlattenRun | null): boolean {
+  const { client } = useSession();
+  const { flattenTracker } = useController();
+  // A flat account is followed until the timeout, because a running engine can buy again.
+  const isEnabled =
+    run !== null && !run.hasModeChanged && !(run.hasTimedOut && run.progress.isFlat);
+  const isClosing = run !== null && !run.hasTimedOut && !run.progress.isFlat;
+
+  const query = useEngineQuery(
+    {
+      queryKey: ['flatten', run?.request.requestId],
+      gcTime: 0,
+      queryFn: async ({ signal }) => {
+        if (!run) return null;
+        const snapshot = await readSnapshot(client, run.request, signal);
+        if (!signal.aborted) flattenTracker.recordSnapshot(run.request.requestId, snapshot);
+        return null;
+      },
+    },
+    { isEnabled, intervalMs: isClosing ? CLOSING_INTERVAL_MS : undefined },
+  );
+  return isEnabled && (query.error !== null || query.staleDataTime !== null);
+}
