@@ -1,0 +1,4 @@
+export {
+  SessionLayout as default,
+  sessionLayoutSettings as unstable_settings,
+} from '@/root/SessionLayout';

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EquityChart } from '@/components/EquityChart';
+import { QueryContent } from '@/components/QueryContent';
+import { useServerClockValue } from '@/components/useServerClockValue';
+import { formatCount } from '@/format/numbers';
+import { formatTimestamp, formatTimeWithSeconds } from '@/format/time';
+import { isAccountOutdated } from '@/model/alerts';
+import type { PerformanceStats } from '@/model/performance';
+import type { EngineQuery } from '@/queries/useEngineQuery';
+import type { ScrubStore } from '@/ui/charts/scrubStore';
+import { layoutStyles } from '@/ui/layoutStyles';
+import { Text } from '@/ui/Text';
+import { useColors } from '@/ui/theme';
+import { RADIUS, TYPOGRAPHY } from '@/ui/tokens';
+import { useToday } from '@/ui/useClockValue';
+
+function UpdatedLabel({ asOf }: { asOf: number }): ReactElement {
+  const today = useToday();
+  const isOutdated = useServerClockValue((_status, serverTime) =>
+    isAccountOutdated(asOf, serverTime),
+  );
+  return (
+    <Text variant="caption" tone={isOutdated ? 'warning' : 'secondary'} isTabular>
+      Updated {formatTimestamp(asOf, today, formatTimeWithSeconds)}
+    </Text>
+  );
+}
+
+interface EquityCurveProps {
+  performance: EngineQuery<PerformanceStats>;
+  /** The account's `asOf`. */
+  asOf: number | undefined;
+  scrubStore: ScrubStore;
+}
+
+/** Takes the height that the other cards leave, so that Controls is visible without scrolling. */
+export function EquityCurve({ performance, asOf, scrubStore }: EquityCurveProps): ReactElement {
+  const colors = useColors();
+  const skeleton = (
+    <View style={[styles.chart, styles.skeleton, { backgroundColor: colors.surface }]} />
+  );
+  return (
+    <View style={styles.section}>
+      <QueryContent
+        query={performance}
+        subject="Equity curve"
+        skeleton={skeleton}
+        style={styles.content}
+      >
+        {({ equityCurve }) => (
+          <EquityChart points={equityCurve} scrubStore={scrubStore} style={styles.chart} />
+        )}
+      </QueryContent>
+      <View style={[layoutStyles.spreadRow, styles.captions]}>
+        <Text variant="caption" tone="secondary">
+          {performance.data && `Past ${formatCount(performance.data.rangeDays, 'day')}`}
+        </Text>
+        {asOf !== undefined && <UpdatedLabel asOf={asOf} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { flexGrow: 1, gap: 6 },
+  content: { flexGrow: 1, justifyContent: 'center' },
+  chart: { flexGrow: 1, minHeight: 72 },
+  skeleton: { borderRadius: RADIUS.card },
+  captions: { minHeight: TYPOGRAPHY.caption.lineHeight },
+});

@@ -1,0 +1,59 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { useLayoutEffect, type ReactElement } from 'react';
+import { AmountFormatProvider } from '@/components/AmountFormat';
+import { ControllerProvider } from '@/controls/ControllerProvider';
+import { ControlSheetProvider } from '@/controls/ControlSheetProvider';
+import { connectQueryManagers } from '@/queries/connectQueryManagers';
+import { useServices } from '@/services/ServicesContext';
+import type { Session } from '@/session/Session';
+import { SessionContext, useSessionState } from '@/session/SessionContext';
+import { SheetHost } from '@/ui/SheetHost';
+import { ToastHost } from '@/ui/toast';
+import { DemoBanner } from './DemoBanner';
+import { StackRecovery } from './ScreenRecovery';
+
+/** A link to a detail screen gets the tabs beneath it, so that Back has a destination. */
+export const sessionLayoutSettings = { anchor: '(tabs)' };
+
+function PrivateStack({ isDemo }: { isDemo: boolean }): ReactElement {
+  const stack = (
+    <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={StackRecovery}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Protected guard={!isDemo}>
+        <Stack.Screen name="edit-connection" />
+        <Stack.Screen name="check-engine" />
+      </Stack.Protected>
+    </Stack>
+  );
+  return isDemo ? <DemoBanner>{stack}</DemoBanner> : stack;
+}
+
+function SessionProviders({ session }: { session: Session }): ReactElement {
+  const services = useServices();
+  // A layout effect runs before the queries' effects, so that no read starts while offline.
+  useLayoutEffect(() => connectQueryManagers(services, session), [services, session]);
+
+  return (
+    <SessionContext value={session}>
+      <QueryClientProvider client={session.queryClient}>
+        <ControllerProvider>
+          <AmountFormatProvider>
+            <SheetHost>
+              <ControlSheetProvider>
+                <PrivateStack isDemo={session.kind === 'demo'} />
+              </ControlSheetProvider>
+            </SheetHost>
+            <ToastHost />
+          </AmountFormatProvider>
+        </ControllerProvider>
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}
+
+/** The layout of every route that shows an engine's data. */
+export function SessionLayout(): ReactElement | null {
+  const session = useSessionState((state) => state.session);
+  return session && <SessionProviders key={session.id} session={session} />;
+}
