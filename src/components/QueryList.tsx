@@ -10,6 +10,7 @@ import { OPACITY, SPACING } from '@/ui/tokens';
 import { InvalidRowsNotice } from './EngineErrorViews';
 import { QueryPlaceholder, StaleDataNotice } from './QueryContent';
 import { ScreenScrollView } from './ScreenScrollView';
+import { useBottomPadding } from './useBottomPadding';
 import { useRefreshControl } from './useRefreshControl';
 
 interface QueryListProps<Row> extends Omit<FlashListProps<Row>, 'data' | 'keyExtractor'> {
@@ -41,6 +42,7 @@ export function QueryList<Row extends { key: string }>({
   const listRef = useRef<FlashListRef<Row>>(null);
   useScrollToTop(listRef);
   const refreshControl = useRefreshControl();
+  const paddingBottom = useBottomPadding();
   const { data: list, isPreviousData } = query;
 
   const listHeader = list && (
@@ -63,7 +65,7 @@ export function QueryList<Row extends { key: string }>({
             refreshControl={refreshControl}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, { paddingBottom }]}
             {...listProps}
           />
         ) : (
@@ -82,7 +84,7 @@ export function QueryList<Row extends { key: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.screenMargin, paddingBottom: SPACING.screenMargin },
+  content: { paddingHorizontal: SPACING.screenMargin },
   header: { gap: SPACING.cardGap },
   dimmed: { opacity: OPACITY.dimmed },
 });

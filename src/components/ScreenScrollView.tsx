@@ -1,9 +1,8 @@
 import { useScrollToTop } from 'expo-router';
-import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/ui/tokens';
+import { useBottomPadding } from './useBottomPadding';
 import { useRefreshControl } from './useRefreshControl';
 
 /** The scrolling body of a screen: a column of cards with pull to refresh. */
@@ -11,9 +10,7 @@ export function ScreenScrollView({ children }: { children: ReactNode }): ReactEl
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   useScrollToTop(scrollViewRef);
   const refreshControl = useRefreshControl();
-  const insets = useSafeAreaInsets();
-  // On a tab, the tab bar already covers the bottom inset.
-  const bottomInset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  const paddingBottom = useBottomPadding();
 
   return (
     <ScrollView
@@ -21,7 +18,7 @@ export function ScreenScrollView({ children }: { children: ReactNode }): ReactEl
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + SPACING.cardGap }]}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       {children}
     </ScrollView>
