@@ -36,7 +36,26 @@ export function isWorkingOrder(order: Order): boolean {
   return !TERMINAL_STATUSES.includes(order.status);
 }
 
+/**
+ * Newest first. Among orders of the same instant the working ones come first, so that an order
+ * gets the same key from `assignOrderKeys` in the open list and in the full list.
+ */
+export function compareOrders(a: Order, b: Order): number {
+  return b.submittedAt - a.submittedAt || Number(isWorkingOrder(b)) - Number(isWorkingOrder(a));
+}
+
 /** Order ids can repeat (Interactive Brokers gives every manual order id 0), so a key has more. */
 export function assignOrderKeys(orders: readonly Order[]): Keyed<Order>[] {
-  return assignUniqueKeys(orders, (order) => `${order.id}|${order.symbol}|${order.submittedAt}`);
+  return assignUniqueKeys(orders, ({ id, symbol, submittedAt, side, type }) =>
+    [id, symbol, submittedAt, side, type].join('|'),
+  );
+}
+
+export function findOrder(orders: readonly Order[], orderKey: string): Order | undefined {
+  return assignOrderKeys(orders).find(({ key }) => key === orderKey)?.item;
+}
+
+/** Null if either quantity is unknown, as for an order placed by amount. */
+export function getFilledPercent({ qty, filledQty }: Order): number | null {
+  return qty && filledQty !== null ? Math.abs((filledQty * 100) / qty) : null;
 }

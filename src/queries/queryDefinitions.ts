@@ -3,7 +3,7 @@ import type { EngineClient } from '@/engine/EngineClient';
 import type { Account } from '@/model/account';
 import { matchesOrderFilter, type OrderFilter } from '@/model/filters';
 import type { List } from '@/model/list';
-import type { Order } from '@/model/order';
+import { compareOrders, type Order } from '@/model/order';
 import type { PerformanceStats } from '@/model/performance';
 import type { Position } from '@/model/position';
 import type { RiskSnapshot } from '@/model/risk';
@@ -53,7 +53,7 @@ export function defineOrdersQuery(
     async queryFn({ signal }) {
       const orders = await client.getOrders(filter, signal);
       const items = orders.items.filter((order) => matchesOrderFilter(order, filter));
-      return { ...orders, items: items.sort((a, b) => b.submittedAt - a.submittedAt) };
+      return { ...orders, items: items.sort(compareOrders) };
     },
   };
 }
