@@ -17,9 +17,22 @@ const NO_BREAK_SPACE = '\u00A0';
 const PRICE_SIGNIFICANT_DIGITS = 6;
 const MAX_PRICE_DECIMALS = 20;
 
+/** Each `limit` is the smallest magnitude that would round to one digit more. */
+const COMPACT_SCALES = [
+  { limit: 9.995, divisor: 1, suffix: '', decimals: 2 },
+  { limit: 999.5, divisor: 1, suffix: '', decimals: 0 },
+  { limit: 9950, divisor: 1e3, suffix: 'K', decimals: 1 },
+  { limit: 999_500, divisor: 1e3, suffix: 'K', decimals: 0 },
+  { limit: 9_950_000, divisor: 1e6, suffix: 'M', decimals: 1 },
+  { limit: 999_500_000, divisor: 1e6, suffix: 'M', decimals: 0 },
+];
+const LARGEST_COMPACT_SCALE = { divisor: 1e9, suffix: 'B', decimals: 1 };
+
 export interface AmountOptions {
   isSigned?: boolean;
   decimals?: number;
+  /** At most three digits, such as "$1.2K". Omits a currency that has no symbol. */
+  isCompact?: boolean;
 }
 
 /** A null `currency` is not known yet, and gets no symbol. */
@@ -29,12 +42,24 @@ function getCurrencyAffix(currency: string | null): Pick<NumberStyle, 'prefix' |
   return symbol ? { prefix: symbol } : { suffix: `${NO_BREAK_SPACE}${currency}` };
 }
 
+function formatCompactAmount(value: number, style: Partial<NumberStyle>): string {
+  const { divisor, suffix, decimals } =
+    COMPACT_SCALES.find(({ limit }) => Math.abs(value) < limit) ?? LARGEST_COMPACT_SCALE;
+  return formatNumber(value / divisor, {
+    ...style,
+    minDecimals: decimals,
+    maxDecimals: decimals,
+    suffix,
+  });
+}
+
 export function formatAmount(
   value: number | null,
   currency: string | null,
-  { isSigned, decimals = 2 }: AmountOptions = {},
+  { isSigned, decimals = 2, isCompact }: AmountOptions = {},
 ): string {
   const affix = getCurrencyAffix(currency);
+  if (isCompact && value !== null) return formatCompactAmount(value, { isSigned, ...affix });
   return formatNumber(value, { minDecimals: decimals, maxDecimals: decimals, isSigned, ...affix });
 }
 

@@ -8,7 +8,7 @@ import { TYPOGRAPHY, type TextVariant } from './tokens';
 const DIGIT_WIDTH = 0.65;
 const SEPARATOR_WIDTH = 0.28;
 
-interface FittedFigureProps extends Pick<TextProps, 'tone' | 'weight'> {
+interface FittedFigureProps extends Pick<TextProps, 'tone' | 'weight' | 'style'> {
   text: string;
   variant: TextVariant;
   /** Draws the decimal point and everything after it in the secondary color. */
@@ -30,6 +30,7 @@ export function FittedFigure({
   text,
   variant,
   hasMutedDecimals,
+  style,
   ...props
 }: FittedFigureProps): ReactElement {
   const colors = useColors();
@@ -44,7 +45,10 @@ export function FittedFigure({
         {...props}
         variant={variant}
         isTabular
-        style={scale < 1 && { fontSize: fontSize * scale, letterSpacing: letterSpacing * scale }}
+        style={[
+          style,
+          scale < 1 && { fontSize: fontSize * scale, letterSpacing: letterSpacing * scale },
+        ]}
       >
         {decimalIndex < 0 ? text : text.slice(0, decimalIndex)}
         {decimalIndex >= 0 && (

@@ -13,6 +13,7 @@ interface IconButtonProps {
   tone?: Tone;
   iconSize?: number;
   hasBackground?: boolean;
+  isDisabled?: boolean;
 }
 
 export function IconButton({
@@ -22,11 +23,13 @@ export function IconButton({
   tone,
   iconSize,
   hasBackground,
+  isDisabled,
 }: IconButtonProps): ReactElement {
   const colors = useColors();
   return (
     <RowPressable
       aria-label={label}
+      disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, hasBackground && { backgroundColor: colors.surface }]}
     >

@@ -12,12 +12,21 @@ interface StatProps {
   value?: string;
   tone?: Tone;
   variant?: 'figure' | 'heading';
+  /** Context for the value, such as its date. */
+  detail?: string;
   /** A caveat about the value. */
   note?: string;
 }
 
 /** A labeled figure. Screen readers read it as one element. */
-export function Stat({ label, value, tone, variant = 'figure', note }: StatProps): ReactElement {
+export function Stat({
+  label,
+  value,
+  tone,
+  variant = 'figure',
+  detail,
+  note,
+}: StatProps): ReactElement {
   return (
     <View accessible style={[layoutStyles.fill, styles.stat]}>
       <Text variant="caption" tone="secondary">
@@ -27,6 +36,11 @@ export function Stat({ label, value, tone, variant = 'figure', note }: StatProps
         <TextSkeleton variant={variant} width="70%" />
       ) : (
         <FittedFigure text={value} variant={variant} tone={tone} />
+      )}
+      {detail !== undefined && (
+        <Text variant="caption" tone="secondary" isTabular>
+          {detail}
+        </Text>
       )}
       {note !== undefined && (
         <Text variant="label" tone="warning">
