@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import { createPromptTracker } from '@/services/createPromptTracker';
 import type {
   AppState,
   AuthenticationResult,
@@ -11,6 +12,8 @@ import type {
 interface FakeBiometrics extends Biometrics {
   /** The result of every prompt. */
   result: StoreApi<AuthenticationResult>;
+  /** The system prompt. It resolves with `result` at once, unless a test replaces it. */
+  showPrompt: () => Promise<AuthenticationResult>;
 }
 
 /** Device services whose state the preview and the tests can set. */
@@ -22,13 +25,17 @@ export interface FakeServices extends Services {
 
 function createFakeBiometrics(): FakeBiometrics {
   const result = createStore<AuthenticationResult>(() => 'success');
-  return {
+  const { trackPrompt, isPromptOpen, subscribeToResults } = createPromptTracker();
+  const biometrics: FakeBiometrics = {
     result,
-    authenticateStrongly: () => Promise.resolve(result.getState()),
-    authenticateOwner: () => Promise.resolve(result.getState()),
-    isPromptOpen: () => false,
+    showPrompt: () => Promise.resolve(result.getState()),
+    authenticateStrongly: () => trackPrompt(biometrics.showPrompt),
+    authenticateOwner: () => trackPrompt(biometrics.showPrompt),
+    isPromptOpen,
+    subscribeToResults,
     getMethodName: () => Promise.resolve('Face ID'),
   };
+  return biometrics;
 }
 
 export function createFakeServices<Store extends KeyValueStore>(

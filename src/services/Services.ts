@@ -35,6 +35,8 @@ export interface Biometrics {
   authenticateOwner: (prompt: string) => Promise<AuthenticationResult>;
   /** True while a prompt is open. The prompt itself changes the app state. */
   isPromptOpen: () => boolean;
+  /** Calls `listener` when any prompt closes. Returns the function that unsubscribes. */
+  subscribeToResults: (listener: (result: AuthenticationResult) => void) => () => void;
   /** "Face ID", "Touch ID" or "biometrics". */
   getMethodName: () => Promise<string>;
 }

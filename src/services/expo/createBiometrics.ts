@@ -10,6 +10,7 @@ import {
   type LocalAuthenticationOptions,
 } from 'expo-local-authentication';
 import { Platform } from 'react-native';
+import { createPromptTracker } from '../createPromptTracker';
 import type { AuthenticationResult, Biometrics } from '../Services';
 
 const RESULTS_BY_ERROR: Partial<Record<LocalAuthenticationError, AuthenticationResult>> = {
@@ -42,23 +43,18 @@ async function checkPasscode(): Promise<AuthenticationResult | null> {
 }
 
 export function createBiometrics(): Biometrics {
-  let openPromptCount = 0;
+  const { trackPrompt, isPromptOpen, subscribeToResults } = createPromptTracker();
 
-  async function authenticate(
+  function authenticate(
     checkPrecondition: () => Promise<AuthenticationResult | null>,
     options: LocalAuthenticationOptions,
   ): Promise<AuthenticationResult> {
-    openPromptCount += 1;
-    try {
+    return trackPrompt(async () => {
       const preconditionFailure = await checkPrecondition();
       if (preconditionFailure) return preconditionFailure;
       const result = await authenticateAsync(options);
       return result.success ? 'success' : (RESULTS_BY_ERROR[result.error] ?? 'failed');
-    } catch {
-      return 'failed';
-    } finally {
-      openPromptCount -= 1;
-    }
+    });
   }
 
   return {
@@ -72,7 +68,8 @@ export function createBiometrics(): Biometrics {
       }),
     // The default security level: 'strong' with a passcode fallback crashes Android 9 and 10.
     authenticateOwner: (promptMessage) => authenticate(checkPasscode, { promptMessage }),
-    isPromptOpen: () => openPromptCount > 0,
+    isPromptOpen,
+    subscribeToResults,
     async getMethodName() {
       if (Platform.OS !== 'ios') return 'biometrics';
       return (await hasFaceId()) ? 'Face ID' : 'Touch ID';
