@@ -29,10 +29,9 @@ export function announceMessage({ title, detail }: Message): void {
   AccessibilityInfo.announceForAccessibility(detail ? `${title}. ${detail}` : title);
 }
 
-/** Shows `message` briefly, and announces it to screen readers. */
+/** Shows and announces `message`. Without a `ToastHost`, as while the app is locked, does neither. */
 export function showToast(message: Message): void {
-  Toast.show({ type: 'message', props: message });
-  announceMessage(message);
+  Toast.show({ type: 'message', props: message, onShow: () => announceMessage(message) });
 }
 
 function ToastContent({
