@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Card } from './Card';
 import { Divider } from './Divider';
 import { Icon } from './Icon';
@@ -9,7 +9,7 @@ import { layoutStyles } from './layoutStyles';
 import { RowPressable } from './RowPressable';
 import { Switch } from './Switch';
 import { Text } from './Text';
-import type { Tone } from './theme';
+import { useColors, type Tone } from './theme';
 import { useSelectionHandler } from './useSelectionHandler';
 
 interface RowLabelProps {
@@ -49,6 +49,8 @@ interface ListRowProps extends RowLabelProps {
   value?: string;
   hasChevron?: boolean;
   isDisabled?: boolean;
+  /** Shows a spinner instead of the chevron. */
+  isPending?: boolean;
 }
 
 export function ListRow({
@@ -56,13 +58,21 @@ export function ListRow({
   value,
   hasChevron = true,
   isDisabled,
+  isPending,
   ...labelProps
 }: ListRowProps): ReactElement {
+  const colors = useColors();
   return (
-    <RowPressable onPress={() => onPress()} disabled={isDisabled} style={styles.row}>
+    <RowPressable
+      onPress={() => onPress()}
+      disabled={isDisabled}
+      aria-busy={isPending}
+      style={styles.row}
+    >
       <RowLabel {...labelProps} />
       {value !== undefined && <Text tone="secondary">{value}</Text>}
-      {hasChevron && <Icon icon={ChevronRight} tone="secondary" size={18} />}
+      {isPending && <ActivityIndicator aria-hidden color={colors.textSecondary} />}
+      {hasChevron && !isPending && <Icon icon={ChevronRight} tone="secondary" size={18} />}
     </RowPressable>
   );
 }
