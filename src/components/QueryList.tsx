@@ -20,6 +20,8 @@ interface QueryListProps<Row> extends Omit<FlashListProps<Row>, 'data' | 'keyExt
   rows: readonly Row[];
   /** Scrolls with the rows, and is shown only when the query has data. */
   header?: ReactNode;
+  /** Shown after the rows, or after the empty state. */
+  footer?: ReactElement;
   skeleton: ReactNode;
   /** Shown when the response is readable and has no rows. */
   emptyState: ReactNode;
@@ -35,6 +37,7 @@ export function QueryList<Row extends { key: string }>({
   subject,
   rows,
   header,
+  footer,
   skeleton,
   emptyState,
   ...listProps
@@ -62,6 +65,7 @@ export function QueryList<Row extends { key: string }>({
             data={rows}
             keyExtractor={getRowKey}
             ListHeaderComponent={listHeader}
+            ListFooterComponent={footer}
             refreshControl={refreshControl}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
@@ -76,6 +80,7 @@ export function QueryList<Row extends { key: string }>({
             )}
             {/* An unreadable list is not an empty one. */}
             {list?.invalidCount === 0 && emptyState}
+            {list && footer}
           </ScreenScrollView>
         )}
       </View>

@@ -32,16 +32,17 @@ export function getRoundedSign(value: number | null, decimals = 2): number {
 }
 
 // Hermes on iOS ignores Intl's `signDisplay`.
-function getSignText(value: number, { maxDecimals, isSigned }: NumberStyle): string {
-  const sign = getRoundedSign(value, maxDecimals);
-  if (sign < 0) return MINUS_SIGN;
-  return sign > 0 && isSigned ? '+' : '';
+function getSignText(value: number, digits: string, isSigned = false): string {
+  if (!/[1-9]/.test(digits)) return '';
+  if (value < 0) return MINUS_SIGN;
+  return isSigned ? '+' : '';
 }
 
 export function formatNumber(value: number | null, style: NumberStyle): string {
   if (value === null || !Number.isFinite(value)) return UNKNOWN_VALUE;
   const digits = getFormatter(style.minDecimals, style.maxDecimals).format(Math.abs(value));
-  return `${getSignText(value, style)}${style.prefix ?? ''}${digits}${style.suffix ?? ''}`;
+  const sign = getSignText(value, digits, style.isSigned);
+  return `${sign}${style.prefix ?? ''}${digits}${style.suffix ?? ''}`;
 }
 
 export function formatDecimal(value: number | null, decimals: number): string {
@@ -63,4 +64,9 @@ export function formatSignedPercent(percent: number | null): string {
 /** For example "1 position" and "1,200 entries". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatDecimal(count, 0)} ${count === 1 ? singular : plural}`;
+}
+
+/** A score from 0 to 100. A value under 1 keeps two decimals, because it can be a fraction. */
+export function formatConfidence(confidence: number): string {
+  return formatNumber(confidence, { minDecimals: 0, maxDecimals: confidence < 1 ? 2 : 1 });
 }
