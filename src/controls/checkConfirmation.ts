@@ -1,6 +1,7 @@
 import type { ControlAction } from '@/model/control';
 import { canIncreaseRisk, requiresBiometrics } from '@/model/controlRules';
 import type { EngineStatus, TradingMode } from '@/model/status';
+import { readCurrentStatus } from '@/queries/readCurrentStatus';
 import type { AuthenticationResult, Services } from '@/services/Services';
 import { queryKeys } from '@/session/queryKeys';
 import type { Session } from '@/session/Session';
@@ -33,13 +34,6 @@ export function getLastKnownStatus({ session }: ControlContext): EngineStatus | 
   return session.queryClient.getQueryData(queryKeys.status);
 }
 
-/** Reads directly, because a canceled `fetchQuery` resolves with the cached status. */
-async function readStatus({ session }: ControlContext): Promise<EngineStatus | null> {
-  const status = await session.client.getStatus().catch(() => null);
-  if (status) session.queryClient.setQueryData(queryKeys.status, status);
-  return status;
-}
-
 /** The synchronous checks. They run again after every wait. */
 function checkCurrentState(
   context: ControlContext,
@@ -61,7 +55,7 @@ export async function checkConfirmation(
   const { action, mode } = confirmation;
   if (!canIncreaseRisk(action)) return checkCurrentState(context, confirmation);
 
-  const status = await readStatus(context);
+  const status = await readCurrentStatus(context.session).catch(() => null);
   const reason = checkCurrentState(context, confirmation);
   if (reason) return reason;
   if (!status) return 'statusUnavailable';

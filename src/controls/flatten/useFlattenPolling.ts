@@ -1,13 +1,14 @@
 import type { EngineClient } from '@/engine/EngineClient';
 import type { FlattenSnapshot } from '@/model/flattenProgress';
 import { isWorkingOrder } from '@/model/order';
+import { readCurrentStatus } from '@/queries/readCurrentStatus';
 import { useEngineQuery } from '@/queries/useEngineQuery';
 import { useSession } from '@/session/SessionContext';
 import { useController } from '../ControllerProvider';
 import type { ControlRequest } from '../ControlRequest';
 import type { FlattenRun } from './createFlattenTracker';
 
-/** At most 90 requests a minute, which is under half of Alpaca's limit of 200. */
+/** At most 120 requests a minute, which is under Alpaca's limit of 200. */
 const CLOSING_INTERVAL_MS = 2000;
 
 async function readSnapshot(
@@ -36,7 +37,7 @@ async function readSnapshot(
 
 /** Polls the progress of `run`. Returns true while that progress is stale. */
 export function useFlattenPolling(run: FlattenRun | null): boolean {
-  const { client } = useSession();
+  const session = useSession();
   const { flattenTracker } = useController();
   // A flat account is followed until the timeout, because a running engine can buy again.
   const isEnabled =
@@ -49,7 +50,9 @@ export function useFlattenPolling(run: FlattenRun | null): boolean {
       gcTime: 0,
       queryFn: async ({ signal }) => {
         if (!run) return null;
-        const snapshot = await readSnapshot(client, run.request, signal);
+        const snapshot = await readSnapshot(session.client, run.request, signal);
+        // The snapshot does not name its account. A change of mode must not be taken for flat.
+        if (run.mode !== null) await readCurrentStatus(session, signal);
         if (!signal.aborted) flattenTracker.recordSnapshot(run.request.requestId, snapshot);
         return null;
       },

@@ -1,0 +1,16 @@
+import type { EngineStatus } from '@/model/status';
+import { queryKeys } from '@/session/queryKeys';
+import type { Session } from '@/session/Session';
+
+/**
+ * Sends a new status request and caches its response. `fetchQuery` would not do: it joins a read
+ * that started earlier, and resolves with the cached status if that read is canceled.
+ */
+export async function readCurrentStatus(
+  { client, queryClient }: Pick<Session, 'client' | 'queryClient'>,
+  abortSignal?: AbortSignal,
+): Promise<EngineStatus> {
+  const status = await client.getStatus(abortSignal);
+  queryClient.setQueryData(queryKeys.status, status);
+  return status;
+}
