@@ -16,6 +16,9 @@ jest.mock('react-native-reanimated/mock', () => {
   };
 });
 
+// The test renderer has no native views, and @gorhom/bottom-sheet warns without a view's handle.
+jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
+
 // A warning fails its test, so that a passing run prints none.
 let warnings: string[] = [];
 beforeEach(() => {
