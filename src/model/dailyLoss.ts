@@ -7,6 +7,8 @@ export interface DailyLoss {
   /** Rounded down, so that it reads 80 or 100 only when `level` has changed. */
   usedPercent: number;
   remainingAmount: number;
+  /** The loss beyond the limit. */
+  excessAmount: number;
 }
 
 function getLevel(usedPercent: number): DailyLoss['level'] {
@@ -24,5 +26,6 @@ export function getDailyLoss(risk: RiskSnapshot): DailyLoss | null {
     level: getLevel(usedPercent),
     usedPercent,
     remainingAmount: Math.max(limitCents - usedCents, 0) / 100,
+    excessAmount: Math.max(usedCents - limitCents, 0) / 100,
   };
 }

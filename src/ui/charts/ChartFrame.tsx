@@ -1,9 +1,17 @@
 import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Size } from './chartGeometry';
+import type { ScrubStore } from './scrubStore';
 
 /** Evaluating echarts and Skia is the largest cost of a launch, so it follows the first layout. */
 export const LazyEChartsCanvas = lazy(() => import('./EChartsCanvas'));
+
+export interface ChartProps extends Size {
+  /** At least one value. Points are equally spaced, so days without trading leave no gap. */
+  values: readonly number[];
+  scrubStore: ScrubStore;
+  formatValue: (value: number) => string;
+}
 
 interface ChartFrameProps {
   /** Describes the chart for screen readers. */

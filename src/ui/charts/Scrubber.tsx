@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -10,6 +10,7 @@ import type { ScrubStore } from './scrubStore';
 
 /** A finger that moves before this delay scrolls the screen instead. */
 const ACTIVATION_DELAY_MS = 120;
+const HIDDEN_CURSOR = { x: 0, y: 0, opacity: 0 };
 
 interface ScrubberProps {
   geometry: ChartGeometry;
@@ -28,7 +29,7 @@ export function Scrubber({
 }: ScrubberProps): ReactElement {
   const colors = useColors();
   const { haptics } = useServices();
-  const cursor = useSharedValue({ x: 0, y: 0, opacity: 0 });
+  const cursor = useSharedValue(HIDDEN_CURSOR);
   const lineStyle = useAnimatedStyle(() => ({
     opacity: cursor.get().opacity,
     transform: [{ translateX: cursor.get().x }],
@@ -39,18 +40,22 @@ export function Scrubber({
     const index = geometry.getIndex(x);
     if (index === scrubStore.getState()) return;
     scrubStore.setState(index);
-    cursor.set({ x: geometry.getX(index), y: geometry.getY(index), opacity: 1 });
+    cursor.set({ ...geometry.getPosition(index), opacity: 1 });
     haptics.play('selection');
   }
 
   function clearSelection(): void {
     scrubStore.setState(null);
-    cursor.set({ x: 0, y: 0, opacity: 0 });
+    cursor.set(HIDDEN_CURSOR);
   }
+
+  // A chart that unmounts under the finger gets no `onFinalize`, and the headline outlives it.
+  useEffect(() => () => scrubStore.setState(null), [scrubStore]);
 
   const gesture = usePanGesture({
     testID: gestureTestID,
-    runOnJS: true,
+    // Unlike `runOnJS`, this also keeps the callbacks' closures from being copied to the UI runtime.
+    disableReanimated: true,
     activateAfterLongPress: ACTIVATION_DELAY_MS,
     onActivate: selectPoint,
     onUpdate: selectPoint,

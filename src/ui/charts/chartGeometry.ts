@@ -1,3 +1,6 @@
+/** Leaves room for the high and low labels. */
+export const VERTICAL_PADDING = { top: 24, bottom: 20 };
+
 export interface Size {
   width: number;
   height: number;
@@ -5,8 +8,7 @@ export interface Size {
 
 /** Maps between point indexes and pixels, for the views that are drawn over the canvas. */
 export interface ChartGeometry {
-  getX: (index: number) => number;
-  getY: (index: number) => number;
+  getPosition: (index: number) => { x: number; y: number };
   /** The index of the point nearest to `x`. */
   getIndex: (x: number) => number;
 }
@@ -31,4 +33,10 @@ export function getValueRange(values: readonly number[]): ValueRange {
 /** Widens an empty range, so that a flat series is drawn at half height. */
 export function getAxisRange({ min, max }: ValueRange): ValueRange {
   return min === max ? { min: min - 1, max: max + 1 } : { min, max };
+}
+
+/** Returns the function that maps a value in the axis range to its distance from the chart's top. */
+export function createYScale({ min, max }: ValueRange, height: number): (value: number) => number {
+  const plotHeight = height - VERTICAL_PADDING.top - VERTICAL_PADDING.bottom;
+  return (value) => VERTICAL_PADDING.top + ((max - value) / (max - min)) * plotHeight;
 }

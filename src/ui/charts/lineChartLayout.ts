@@ -2,26 +2,32 @@ import type { EChartsCoreOption } from 'echarts/core';
 import { applyOpacity } from '../theme';
 import {
   clampValue,
+  createYScale,
   getAxisRange,
   getValueRange,
+  VERTICAL_PADDING,
   type ChartGeometry,
   type Size,
 } from './chartGeometry';
+import { sampleIndexes } from './sampleIndexes';
 
-/** Leaves room for the high and low labels, and for the dot on the last point. */
-const PADDING = { left: 0, right: 22, top: 24, bottom: 20 };
+/** Leaves room for the dot on the last point. */
+const RIGHT_PADDING = 22;
+/** About one for each point of a phone's width. */
+const MAX_VERTEX_COUNT = 400;
 
 export function createLineGeometry(
   values: readonly number[],
   { width, height }: Size,
 ): ChartGeometry {
-  const { min, max } = getAxisRange(getValueRange(values));
   const lastIndex = values.length - 1;
-  const plotWidth = width - PADDING.right;
-  const plotHeight = height - PADDING.top - PADDING.bottom;
+  const plotWidth = width - RIGHT_PADDING;
+  const getY = createYScale(getAxisRange(getValueRange(values)), height);
   return {
-    getX: (index) => (lastIndex === 0 ? plotWidth : (index / lastIndex) * plotWidth),
-    getY: (index) => PADDING.top + ((max - (values[index] ?? min)) / (max - min)) * plotHeight,
+    getPosition: (index) => ({
+      x: lastIndex === 0 ? plotWidth : (index / lastIndex) * plotWidth,
+      y: getY(values[index] ?? 0),
+    }),
     getIndex: (x) => clampValue(Math.round((x / plotWidth) * lastIndex), 0, lastIndex),
   };
 }
@@ -40,7 +46,7 @@ export function createLineOption(
   ];
   return {
     animation: false,
-    grid: { ...PADDING, outerBoundsMode: 'none' },
+    grid: { ...VERTICAL_PADDING, left: 0, right: RIGHT_PADDING, outerBoundsMode: 'none' },
     xAxis: { type: 'value', show: false, min: 0, max: maxIndex },
     yAxis: { type: 'value', show: false, ...getAxisRange(getValueRange(values)) },
     series: [
@@ -51,9 +57,7 @@ export function createLineOption(
       },
       {
         ...seriesDefaults,
-        data: values.map((value, index) => [index, value]),
-        // Keeps the peaks and troughs of a series with more points than pixels.
-        sampling: 'minmax',
+        data: sampleIndexes(values, MAX_VERTEX_COUNT).map((index) => [index, values[index]]),
         lineStyle: { color, width: 2, join: 'round', cap: 'round' },
         areaStyle: {
           origin: 'start',

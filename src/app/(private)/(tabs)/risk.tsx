@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/root/NotFoundScreen';
+export { RiskScreen as default } from '@/features/risk/RiskScreen';

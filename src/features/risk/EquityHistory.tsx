@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EquityChart } from '@/components/EquityChart';
+import { formatCount } from '@/format/numbers';
+import { formatDate } from '@/format/time';
+import type { PerformanceStats } from '@/model/performance';
+import type { ScrubStore } from '@/ui/charts/scrubStore';
+import { Card } from '@/ui/Card';
+import { TextSkeleton } from '@/ui/Skeleton';
+import { useToday } from '@/ui/useClockValue';
+import { DateAxis } from './DateAxis';
+
+interface EquityHistoryProps {
+  stats: PerformanceStats;
+  scrubStore: ScrubStore;
+}
+
+/** The range is labeled from the response, because an engine can ignore the requested one. */
+export function EquityHistory({ stats, scrubStore }: EquityHistoryProps): ReactElement {
+  const today = useToday();
+  const first = stats.equityCurve.at(0);
+  const last = stats.equityCurve.at(-1);
+  return (
+    <View style={styles.history}>
+      <EquityChart points={stats.equityCurve} scrubStore={scrubStore} style={styles.chart} />
+      <DateAxis
+        firstDate={first && formatDate(first.t, today)}
+        caption={`Past ${formatCount(stats.rangeDays, 'day')}`}
+        lastDate={last && formatDate(last.t, today)}
+      />
+    </View>
+  );
+}
+
+export function EquityHistorySkeleton(): ReactElement {
+  return (
+    <View style={styles.history}>
+      <Card style={styles.chart} />
+      <TextSkeleton variant="label" width="16%" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  history: { gap: 4, marginBottom: 4 },
+  chart: { height: 164 },
+});
