@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Paging } from '@/queries/feedQueries';
 import { useIsEngineOffline } from '@/queries/useEngineQuery';
+import type { Paging } from '@/queries/usePaging';
 import { Button } from '@/ui/Button';
 import { layoutStyles } from '@/ui/layoutStyles';
 import { Text } from '@/ui/Text';

@@ -1,4 +1,4 @@
-/** A feed is the loaded pages of `/signals` or `/logs`, joined into one list without gaps. */
+/** A feed is the loaded pages of `/signals` or `/logs`: one list, newest first, without gaps. */
 import type { Page } from './list';
 
 /** Polls add entries to a feed. At this count it restarts from its first page, to bound memory. */
@@ -10,20 +10,40 @@ export interface Feed<Item> extends Page<Item> {
   /** The part of `invalidCount` that is from pages after the first. */
   olderInvalidCount: number;
   prependedCount: number;
-  /** True if `items` was cut for storage, so that `nextCursor` does not continue it. */
+  /** True for a stored feed that has older entries. It has no cursor until it is read again. */
   isTruncated: boolean;
 }
 
-type GetKey<Item> = (item: Item) => string;
-
-function removeDuplicates<Item>(items: Item[], getKey: GetKey<Item>): Item[] {
-  return [...new Map(items.map((item) => [getKey(item), item])).values()];
+export interface ItemAccessors<Item> {
+  getKey: (item: Item) => string;
+  getTime: (item: Item) => number;
 }
 
-export function createFeed<Item>(firstPage: Page<Item>, getKey: GetKey<Item>): Feed<Item> {
+/** Keeps the first occurrence of each key, and sorts newest first. Equal times keep their order. */
+function normalizeItems<Item>(items: Item[], { getKey, getTime }: ItemAccessors<Item>): Item[] {
+  const itemsByKey = new Map<string, Item>();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!itemsByKey.has(key)) itemsByKey.set(key, item);
+  }
+  return [...itemsByKey.values()].sort((a, b) => getTime(b) - getTime(a));
+}
+
+/** Reverses a page that is oldest first, because a sort would not reverse its equal times. */
+function getPageItems<Item>({ items }: Page<Item>, { getTime }: ItemAccessors<Item>): Item[] {
+  const firstItem = items[0];
+  const lastItem = items.at(-1);
+  const isOldestFirst = firstItem && lastItem && getTime(firstItem) < getTime(lastItem);
+  return isOldestFirst ? [...items].reverse() : items;
+}
+
+export function createFeed<Item>(
+  firstPage: Page<Item>,
+  accessors: ItemAccessors<Item>,
+): Feed<Item> {
   return {
     ...firstPage,
-    items: removeDuplicates(firstPage.items, getKey),
+    items: normalizeItems(getPageItems(firstPage, accessors), accessors),
     usedCursors: [],
     olderInvalidCount: 0,
     prependedCount: 0,
@@ -31,49 +51,48 @@ export function createFeed<Item>(firstPage: Page<Item>, getKey: GetKey<Item>): F
   };
 }
 
-/** The index in `feed` of the oldest item of `newFeed`, or −1 if the two do not overlap. */
-function findOverlapIndex<Item>(
+/** True if `feed` contains the oldest item of `newFeed`, so that no entry is between the two. */
+function hasOverlap<Item>(
   feed: Feed<Item>,
   newFeed: Feed<Item>,
-  getKey: GetKey<Item>,
-): number {
+  { getKey }: ItemAccessors<Item>,
+): boolean {
   const oldestItem = newFeed.items.at(-1);
-  if (oldestItem === undefined) return -1;
+  if (oldestItem === undefined) return false;
   const oldestKey = getKey(oldestItem);
-  return feed.items.findIndex((item) => getKey(item) === oldestKey);
-}
-
-function hasOlderPages<Item>(feed: Feed<Item> | undefined): feed is Feed<Item> {
-  return feed !== undefined && feed.usedCursors.length > 0;
+  return feed.items.some((item) => getKey(item) === oldestKey);
 }
 
 /** True if entries are missing between `newFeed` and the older pages that `feed` has loaded. */
 export function hasGap<Item>(
   feed: Feed<Item> | undefined,
   newFeed: Feed<Item>,
-  getKey: GetKey<Item>,
+  accessors: ItemAccessors<Item>,
 ): boolean {
-  return hasOlderPages(feed) && findOverlapIndex(feed, newFeed, getKey) < 0;
+  return feed !== undefined && feed.usedCursors.length > 0 && !hasOverlap(feed, newFeed, accessors);
 }
 
-/** Replaces the start of `feed` with `newFeed`. Older pages are kept only if the two overlap. */
+/**
+ * Adds the entries of `newFeed` to `feed`. An entry that has left the first page is kept, because
+ * it can be on screen. Without an overlap, the result is `newFeed`.
+ */
 export function mergeFeeds<Item>(
   feed: Feed<Item> | undefined,
   newFeed: Feed<Item>,
-  getKey: GetKey<Item>,
+  accessors: ItemAccessors<Item>,
 ): Feed<Item> {
-  if (!hasOlderPages(feed)) return newFeed;
-  const overlapIndex = findOverlapIndex(feed, newFeed, getKey);
-  if (overlapIndex < 0) return newFeed;
+  if (!feed || feed.isTruncated || !hasOverlap(feed, newFeed, accessors)) return newFeed;
 
-  const items = removeDuplicates([...newFeed.items, ...feed.items.slice(overlapIndex + 1)], getKey);
+  const items = normalizeItems([...newFeed.items, ...feed.items], accessors);
   const prependedCount = feed.prependedCount + items.length - feed.items.length;
-  if (prependedCount > MAX_PREPENDED_COUNT) return newFeed;
+  const isFeedRedundant = items.length === newFeed.items.length && feed.usedCursors.length === 0;
+  if (isFeedRedundant || prependedCount > MAX_PREPENDED_COUNT) return newFeed;
   return {
     ...feed,
     items,
     prependedCount,
     invalidCount: newFeed.invalidCount + feed.olderInvalidCount,
+    olderInvalidCount: newFeed.olderInvalidCount + feed.olderInvalidCount,
     problems: newFeed.invalidCount > 0 ? newFeed.problems : feed.problems,
   };
 }
@@ -82,13 +101,13 @@ export function mergeFeeds<Item>(
 export function appendPage<Item>(
   feed: Feed<Item>,
   page: Page<Item>,
-  getKey: GetKey<Item>,
+  accessors: ItemAccessors<Item>,
 ): Feed<Item> {
   const usedCursors = [...feed.usedCursors, feed.nextCursor ?? ''];
   const isCursorRepeated = page.nextCursor !== null && usedCursors.includes(page.nextCursor);
   return {
     ...feed,
-    items: removeDuplicates([...feed.items, ...page.items], getKey),
+    items: normalizeItems([...feed.items, ...getPageItems(page, accessors)], accessors),
     nextCursor: isCursorRepeated ? null : page.nextCursor,
     usedCursors,
     invalidCount: feed.invalidCount + page.invalidCount,
@@ -97,9 +116,9 @@ export function appendPage<Item>(
   };
 }
 
-/** Keeps the first `itemCount` items of `feed`, for storage. */
+/** Keeps the first `itemCount` items of `feed` for storage, and no cursor, since one can expire. */
 export function truncateFeed<Item>(feed: Feed<Item>, itemCount: number): Feed<Item> {
-  if (feed.items.length <= itemCount) return feed;
+  if (feed.items.length <= itemCount && feed.nextCursor === null) return feed;
   const items = feed.items.slice(0, itemCount);
   return { ...feed, items, nextCursor: null, usedCursors: [], isTruncated: true };
 }

@@ -1,77 +1,67 @@
-import { useQuery } from '@tanstack/react-query';
-import { toEngineError, type EngineError } from '@/engine/EngineError';
-import { appendPage, type Feed } from '@/model/feed';
+import { hashKey, useQuery, type QueryKey } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { EngineClient, PageRequest } from '@/engine/EngineClient';
+import type { Feed, ItemAccessors } from '@/model/feed';
 import {
   matchesLogFilter,
   matchesSignalFilter,
   type LogFilter,
   type SignalFilter,
 } from '@/model/filters';
-import { getLogEntryKey, type LogEntry } from '@/model/logEntry';
+import type { Page } from '@/model/list';
+import { getLogEntryKey, LOG_CATEGORIES, type LogEntry } from '@/model/logEntry';
 import { getSignalKey, type Signal } from '@/model/signal';
 import { queryKeys } from '@/session/queryKeys';
 import { useSession } from '@/session/SessionContext';
 import { defineFeedQuery, type FeedSource } from './feedDefinition';
-import { useEngineQuery, type EngineQuery, type EngineQueryOptions } from './useEngineQuery';
+import {
+  useEngineQuery,
+  useIsEngineOffline,
+  type EngineQuery,
+  type EngineQueryOptions,
+} from './useEngineQuery';
+import { usePaging, type Paging } from './usePaging';
 
-export interface Paging {
-  /** False only when every entry of the engine has been loaded. */
-  hasMore: boolean;
-  isLoading: boolean;
-  error: EngineError | null;
-  loadMore: () => void;
-}
-
-/** `data.items` matches the filter even if the engine ignores it. */
-export interface FeedQuery<Item> extends EngineQuery<Feed<Item>> {
+/** `data.items` is newest first, and matches `filter` even if the engine ignores it. */
+export interface FeedQuery<Item, Filter = object> extends EngineQuery<Feed<Item>> {
+  /** The filter of `data`, without empty values. While `isPreviousData`, the previous filter. */
+  filter: Partial<Filter>;
+  /** A hash of `filter`. */
+  filterKey: string;
+  /** The count of loaded items, including those that `filter` excludes. */
+  loadedCount: number;
+  accessors: ItemAccessors<Item>;
   paging: Paging;
 }
 
-function usePaging<Item>(source: FeedSource<Item>, feed: Feed<Item> | undefined): Paging {
-  const { queryClient } = useSession();
-  const cursor = feed?.nextCursor ?? undefined;
-
-  // A page is a query of its own so that a control, a mode change and Forget cancel it.
-  const { isFetching, error, refetch } = useQuery({
-    queryKey: ['page', source.queryKey, cursor],
-    enabled: false,
-    gcTime: 0,
-    networkMode: 'always',
-    queryFn: async ({ signal }) => {
-      const page = await source.getPage(cursor, signal);
-      const query = queryClient.getQueryCache().find<Feed<Item>>({ queryKey: source.queryKey });
-      const current = query?.state.data;
-      if (!signal.aborted && current && current.nextCursor === cursor) {
-        // `setQueryData` would also mark the first page as fresh.
-        query.setState({ data: appendPage(current, page, source.getKey) });
-      }
-      return null;
-    },
-  });
-
-  return {
-    hasMore: cursor !== undefined || feed?.isTruncated === true,
-    isLoading: isFetching,
-    error: error && toEngineError(error),
-    loadMore: () => {
-      if (cursor !== undefined) void refetch({ cancelRefetch: false });
-    },
-  };
+interface FeedEndpoint<Item, Filter> {
+  accessors: ItemAccessors<Item>;
+  getQueryKey: (filter: Partial<Filter>) => QueryKey;
+  matchesFilter: (item: Item, filter: Partial<Filter>) => boolean;
+  getPage: (
+    client: EngineClient,
+    request: PageRequest<Partial<Filter>>,
+    abortSignal: AbortSignal,
+  ) => Promise<Page<Item>>;
 }
 
-function filterFeed<Item>(feed: Feed<Item>, matchesFilter: (item: Item) => boolean): Feed<Item> {
-  const items = feed.items.filter(matchesFilter);
-  return items.length === feed.items.length ? feed : { ...feed, items };
-}
+const SIGNALS_ENDPOINT: FeedEndpoint<Signal, SignalFilter> = {
+  accessors: { getKey: getSignalKey, getTime: (signal) => signal.createdAt },
+  getQueryKey: queryKeys.signals,
+  matchesFilter: matchesSignalFilter,
+  getPage: (client, request, abortSignal) => client.getSignals(request, abortSignal),
+};
 
-function useFeed<Item>(source: FeedSource<Item>, options?: EngineQueryOptions): FeedQuery<Item> {
-  const { queryClient } = useSession();
-  const query = useEngineQuery(defineFeedQuery(queryClient, source), options);
-  const { data: feed, isPreviousData } = query;
-  const paging = usePaging(source, isPreviousData ? undefined : feed);
-  const data = feed && !isPreviousData ? filterFeed(feed, source.matchesFilter) : feed;
-  return { ...query, data, paging };
-}
+const LOGS_ENDPOINT: FeedEndpoint<LogEntry, LogFilter> = {
+  accessors: { getKey: getLogEntryKey, getTime: (entry) => entry.ts },
+  getQueryKey: queryKeys.logs,
+  matchesFilter: matchesLogFilter,
+  getPage(client, request, abortSignal) {
+    // Any other category has a normalized name, which the engine might not recognize.
+    const category = LOG_CATEGORIES.find((name) => name === request.category);
+    return client.getLogs({ ...request, category }, abortSignal);
+  },
+};
 
 /** Removes empty values, so that `{ q: '' }` and `{}` are the same query. */
 function omitEmptyValues<Filter extends object>(filter: Filter): Partial<Filter> {
@@ -80,28 +70,72 @@ function omitEmptyValues<Filter extends object>(filter: Filter): Partial<Filter>
   ) as Partial<Filter>;
 }
 
-export function useSignals(filter: SignalFilter, options?: EngineQueryOptions): FeedQuery<Signal> {
-  const { client } = useSession();
-  const activeFilter = omitEmptyValues(filter);
-  const source: FeedSource<Signal> = {
-    queryKey: queryKeys.signals(activeFilter),
-    isFiltered: Object.keys(activeFilter).length > 0,
-    getPage: (cursor, abortSignal) => client.getSignals({ ...activeFilter, cursor }, abortSignal),
-    getKey: getSignalKey,
-    matchesFilter: (signal) => matchesSignalFilter(signal, activeFilter),
+function useFeedSource<Item, Filter>(
+  endpoint: FeedEndpoint<Item, Filter>,
+  filter: Partial<Filter>,
+): FeedSource<Item> {
+  const { client, queryClient } = useSession();
+  // Offline, a filter without a cached response is applied to the cached unfiltered feed.
+  const isUnavailable =
+    useIsEngineOffline() && queryClient.getQueryData(endpoint.getQueryKey(filter)) === undefined;
+  const requestFilter: Partial<Filter> = isUnavailable ? {} : filter;
+  return {
+    queryKey: endpoint.getQueryKey(requestFilter),
+    isFiltered: Object.keys(requestFilter).length > 0,
+    accessors: endpoint.accessors,
+    getPage: (cursor, abortSignal) =>
+      endpoint.getPage(client, { ...requestFilter, cursor }, abortSignal),
   };
-  return useFeed(source, options);
 }
 
-export function useLogs(filter: LogFilter, options?: EngineQueryOptions): FeedQuery<LogEntry> {
-  const { client } = useSession();
-  const activeFilter = omitEmptyValues(filter);
-  const source: FeedSource<LogEntry> = {
-    queryKey: queryKeys.logs(activeFilter),
-    isFiltered: Object.keys(activeFilter).length > 0,
-    getPage: (cursor, abortSignal) => client.getLogs({ ...activeFilter, cursor }, abortSignal),
-    getKey: getLogEntryKey,
-    matchesFilter: (entry) => matchesLogFilter(entry, activeFilter),
+/** The last value of `filter` for which `query` had data of its own. */
+function useLoadedFilter<Filter>(filter: Filter, query: EngineQuery<unknown>): Filter {
+  const [loadedFilter, setLoadedFilter] = useState(filter);
+  const hasOwnData = query.data !== undefined && !query.isPreviousData;
+  if (hasOwnData && hashKey([filter]) !== hashKey([loadedFilter])) setLoadedFilter(filter);
+  return loadedFilter;
+}
+
+function useFeed<Item, Filter extends object>(
+  endpoint: FeedEndpoint<Item, Filter>,
+  selectedFilter: Filter,
+  options?: EngineQueryOptions,
+): FeedQuery<Item, Filter> {
+  const activeFilter = omitEmptyValues(selectedFilter);
+  const source = useFeedSource(endpoint, activeFilter);
+  const definition = defineFeedQuery(useSession().queryClient, source);
+  // A hidden screen unsubscribes. This idle observer keeps its pages from garbage collection.
+  useQuery({ ...definition, enabled: false, notifyOnChangeProps: [] });
+  const query = useEngineQuery(definition, options);
+  const paging = usePaging(source, query);
+  const filter = useLoadedFilter(activeFilter, query);
+
+  const feed = query.data;
+  const data = feed && {
+    ...feed,
+    items: feed.items.filter((item) => endpoint.matchesFilter(item, filter)),
   };
-  return useFeed(source, options);
+  return {
+    ...query,
+    data,
+    filter,
+    filterKey: hashKey([filter]),
+    loadedCount: feed?.items.length ?? 0,
+    accessors: endpoint.accessors,
+    paging,
+  };
+}
+
+export function useSignals(
+  filter: SignalFilter,
+  options?: EngineQueryOptions,
+): FeedQuery<Signal, SignalFilter> {
+  return useFeed(SIGNALS_ENDPOINT, filter, options);
+}
+
+export function useLogs(
+  filter: LogFilter,
+  options?: EngineQueryOptions,
+): FeedQuery<LogEntry, LogFilter> {
+  return useFeed(LOGS_ENDPOINT, filter, options);
 }
