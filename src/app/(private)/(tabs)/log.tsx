@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/root/NotFoundScreen';
+export { LogScreen as default } from '@/features/log/LogScreen';

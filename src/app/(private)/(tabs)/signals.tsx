@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/root/NotFoundScreen';
+export { SignalsScreen as default } from '@/features/signals/SignalsScreen';
