@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { getMagnitude } from './arithmetic';
 import {
   createOpenEnumSchema,
   createOptionalSchema,
@@ -11,25 +12,45 @@ import { assignUniqueKeys, type Keyed } from './list';
 
 const optionalPriceSchema = createOptionalSchema(nullableAmountSchema);
 
-export const orderSchema = z.object({
-  id: idSchema,
-  symbol: nameSchema,
-  side: createOpenEnumSchema(['buy', 'sell']),
-  type: createOpenEnumSchema(['market', 'limit', 'stop', 'stop_limit']),
-  qty: nullableAmountSchema,
-  filledQty: nullableAmountSchema,
-  limitPrice: optionalPriceSchema,
-  stopPrice: optionalPriceSchema,
-  filledAvgPrice: optionalPriceSchema,
-  status: createOpenEnumSchema(['new', 'partially_filled', 'filled', 'canceled', 'rejected'], {
-    cancelled: 'canceled',
-  }),
-  submittedAt: timestampSchema,
-});
+export const orderSchema = z
+  .object({
+    id: idSchema,
+    symbol: nameSchema,
+    side: createOpenEnumSchema(['buy', 'sell']),
+    type: createOpenEnumSchema(['market', 'limit', 'stop', 'stop_limit']),
+    qty: nullableAmountSchema,
+    filledQty: nullableAmountSchema,
+    limitPrice: optionalPriceSchema,
+    stopPrice: optionalPriceSchema,
+    filledAvgPrice: optionalPriceSchema,
+    status: createOpenEnumSchema(['new', 'partially_filled', 'filled', 'canceled', 'rejected'], {
+      cancelled: 'canceled',
+    }),
+    submittedAt: timestampSchema,
+  })
+  .refine(({ qty, side }) => (qty ?? 0) >= 0 || side !== 'buy', {
+    path: ['qty'],
+    error: 'a positive quantity on a buy order',
+  })
+  // Some trading libraries send the quantities of a sell order as negative numbers.
+  .overwrite((order) => ({
+    ...order,
+    qty: getMagnitude(order.qty),
+    filledQty: getMagnitude(order.filledQty),
+  }));
 
 export type Order = z.output<typeof orderSchema>;
 
-const TERMINAL_STATUSES = ['filled', 'canceled', 'rejected', 'expired', 'replaced'];
+// The last four are from Alpaca, Interactive Brokers and CCXT.
+const TERMINAL_STATUSES = [
+  'filled',
+  'canceled',
+  'rejected',
+  'expired',
+  'replaced',
+  'api_cancelled',
+  'closed',
+];
 
 /** An unknown status counts as working: the order may still fill. */
 export function isWorkingOrder(order: Order): boolean {
@@ -58,4 +79,9 @@ export function findOrder(orders: readonly Order[], orderKey: string): Order | u
 /** Null if either quantity is unknown, as for an order placed by amount. */
 export function getFilledPercent({ qty, filledQty }: Order): number | null {
   return qty && filledQty !== null ? Math.abs((filledQty * 100) / qty) : null;
+}
+
+/** Interactive Brokers reports an average price of 0 before the first fill. */
+export function getFillPrice({ filledAvgPrice, filledQty }: Order): number | null {
+  return filledAvgPrice === 0 && !filledQty ? null : filledAvgPrice;
 }

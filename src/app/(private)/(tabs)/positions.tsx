@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/root/NotFoundScreen';
+export { PositionsScreen as default } from '@/features/positions/PositionsScreen';

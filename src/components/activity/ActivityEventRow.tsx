@@ -1,0 +1,82 @@
+import { useRouter } from 'expo-router';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import { memo, type ReactElement } from 'react';
+import { getExcerpt } from '@/format/matches';
+import { formatDecimal } from '@/format/numbers';
+import { formatEnumValue } from '@/format/text';
+import type { ActivityEvent } from '@/model/activity';
+import type { Order } from '@/model/order';
+import { getSignalKey, type Signal } from '@/model/signal';
+import { TimelineRow } from '@/ui/TimelineRow';
+import { useAmountFormat } from '../AmountFormat';
+import { describeOrderSize, describeOrderTerms, getOrderStatusTone } from '../describeOrder';
+import { LogEntryRow } from '../LogEntryRow';
+import { getOrderHref, getSignalHref } from '../routes';
+import { SIGNAL_ACTION_TONES } from '../SignalActionChip';
+
+interface RowProps {
+  /** The formatted time. */
+  time: string;
+  hasConnector: boolean;
+}
+
+const SignalEventRow = memo(function SignalEventRow({
+  signal,
+  ...rowProps
+}: RowProps & { signal: Signal }): ReactElement {
+  const router = useRouter();
+  const title = `${signal.action}, confidence ${formatDecimal(signal.confidence, 0)}`;
+  const reason = getExcerpt(signal.reason);
+  return (
+    <TimelineRow
+      {...rowProps}
+      icon={RadioTower}
+      tone={SIGNAL_ACTION_TONES[signal.action]}
+      title={title}
+      subtitle={reason === '' ? 'Signal' : `Signal · ${reason}`}
+      accessibilityLabel={[`Signal: ${title}`, reason, rowProps.time].filter(Boolean).join(', ')}
+      onPress={() => router.navigate(getSignalHref(getSignalKey(signal)))}
+    />
+  );
+});
+
+/** The order's fields are separate props, so that `memo` compares their values. */
+const OrderEventRow = memo(function OrderEventRow({
+  orderKey,
+  time,
+  hasConnector,
+  ...order
+}: RowProps & Order & { orderKey: string }): ReactElement {
+  const router = useRouter();
+  const format = useAmountFormat();
+  const terms = [describeOrderSize(order, format), ...describeOrderTerms(order, format)];
+  const status = formatEnumValue(order.status);
+  return (
+    <TimelineRow
+      icon={ArrowLeftRight}
+      tone={getOrderStatusTone(order.status)}
+      title={terms.join(' · ')}
+      subtitle={`Order · ${status}`}
+      time={time}
+      hasConnector={hasConnector}
+      accessibilityLabel={`Order: ${[...terms, status, time].join(', ')}`}
+      onPress={() => router.navigate(getOrderHref(orderKey))}
+    />
+  );
+});
+
+/** A signal or an order opens its detail. A log entry expands. */
+export function ActivityEventRow({
+  event,
+  ...rowProps
+}: RowProps & { event: ActivityEvent }): ReactElement {
+  switch (event.type) {
+    case 'signal':
+      return <SignalEventRow {...rowProps} signal={event.signal} />;
+    case 'order':
+      return <OrderEventRow {...rowProps} {...event.order} orderKey={event.orderKey} />;
+    case 'log':
+      return <LogEntryRow {...rowProps} entry={event.entry} />;
+  }
+}

@@ -1,0 +1,16 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ListCard, ListRow } from '@/ui/ListRow';
+import { getActivityHref } from '../routes';
+
+export function ActivityLink({ symbol }: { symbol: string }): ReactElement {
+  const router = useRouter();
+  return (
+    <ListCard>
+      <ListRow
+        label={`All ${symbol} activity`}
+        onPress={() => router.navigate(getActivityHref(symbol))}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,92 @@
+import { useRouter } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAmountFormat } from '@/components/AmountFormat';
+import { getPositionHref } from '@/components/routes';
+import { formatSignedPercent } from '@/format/numbers';
+import { formatEnumValue } from '@/format/text';
+import { checkUnrealizedPnlPercent } from '@/model/displayChecks';
+import type { Position } from '@/model/position';
+import { ChangeFlash } from '@/ui/ChangeFlash';
+import { RowPressable } from '@/ui/RowPressable';
+import { Text } from '@/ui/Text';
+import { getSignTone } from '@/ui/theme';
+import { TYPOGRAPHY } from '@/ui/tokens';
+import { describePnlConflict } from '../describePnlConflict';
+import { rowStyles } from './rowStyles';
+
+/** The fields are separate props, so that `memo` compares their values and not an object's identity. */
+interface PositionRowProps extends Position {
+  positionKey: string;
+}
+
+export const PositionRow = memo(function PositionRow({
+  positionKey,
+  ...position
+}: PositionRowProps): ReactElement {
+  const router = useRouter();
+  const { formatAmount, formatPrice, formatQuantity } = useAmountFormat();
+  const { value: pnlPercent, conflictingValue } = checkUnrealizedPnlPercent(position);
+  const size = `${formatEnumValue(position.side)} ${formatQuantity(position.qty)}`;
+  const averagePrice = formatPrice(position.avgPrice);
+  const lastPrice = formatPrice(position.lastPrice);
+  const pnl = formatAmount(position.unrealizedPnl, { isSigned: true });
+  const percent = formatSignedPercent(pnlPercent);
+  const note = conflictingValue === null ? null : describePnlConflict(conflictingValue);
+  const summary = `${position.symbol}, ${size}, average ${averagePrice}, last ${lastPrice}, unrealized P/L ${pnl}, ${percent}`;
+
+  return (
+    <RowPressable
+      testID="position-row"
+      aria-label={note === null ? summary : `${summary}. ${note}`}
+      onPress={() => router.navigate(getPositionHref(positionKey))}
+      style={rowStyles.row}
+    >
+      <View style={rowStyles.startColumn}>
+        <Text variant="heading">{position.symbol}</Text>
+        <Text variant="caption" tone="secondary" isTabular>
+          {`${size} · avg\u00A0${averagePrice}`}
+        </Text>
+      </View>
+      <View style={styles.figures}>
+        <View style={rowStyles.endColumn}>
+          <Text weight="medium" isTabular style={styles.lastPrice}>
+            {lastPrice}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            last
+          </Text>
+        </View>
+        <View style={[rowStyles.endColumn, styles.pnlColumn]}>
+          <ChangeFlash value={position.unrealizedPnl} itemKey={positionKey}>
+            <Text variant="heading" tone={getSignTone(position.unrealizedPnl)} isTabular>
+              {pnl}
+            </Text>
+          </ChangeFlash>
+          <Text variant="caption" tone={getSignTone(pnlPercent)} isTabular>
+            {percent}
+          </Text>
+        </View>
+      </View>
+      {note !== null && (
+        <Text variant="label" tone="warning" style={styles.note}>
+          {note}
+        </Text>
+      )}
+    </RowPressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  figures: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: 10,
+  },
+  lastPrice: { lineHeight: TYPOGRAPHY.heading.lineHeight },
+  // Aligns the last prices of rows whose P/L is under 10,000.
+  pnlColumn: { minWidth: 96 },
+  note: { width: '100%' },
+});

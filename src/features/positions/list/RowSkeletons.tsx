@@ -1,0 +1,29 @@
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Divider } from '@/ui/Divider';
+import { TextSkeleton } from '@/ui/Skeleton';
+import { rowStyles } from './rowStyles';
+
+const ROW_COUNT = 5;
+
+export function RowSkeletons(): ReactElement {
+  return (
+    <View>
+      {Array.from({ length: ROW_COUNT }, (_, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Divider />}
+          <View style={rowStyles.row}>
+            <View style={rowStyles.startColumn}>
+              <TextSkeleton variant="heading" width={56} />
+              <TextSkeleton variant="caption" width={140} />
+            </View>
+            <View style={rowStyles.endColumn}>
+              <TextSkeleton variant="heading" width={80} />
+              <TextSkeleton variant="caption" width={48} />
+            </View>
+          </View>
+        </Fragment>
+      ))}
+    </View>
+  );
+}

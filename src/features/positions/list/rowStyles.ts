@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+
+/** Shared by position rows, order rows and their skeleton, so that all have the same height. */
+export const rowStyles = StyleSheet.create({
+  // A figure is never truncated: columns that do not fit move to a line of their own.
+  row: {
+    paddingVertical: 14,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: 12,
+    rowGap: 6,
+  },
+  startColumn: { flexGrow: 1, flexBasis: '34%', gap: 2 },
+  endColumn: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
+});

@@ -1,0 +1,37 @@
+import { sumValues } from './arithmetic';
+import type { Position } from './position';
+
+const MAX_SHARE_COUNT = 6;
+const MIN_SHARE_PERCENT = 2;
+
+export interface Allocation {
+  /** The largest positions, in descending order of their share of the known market value. */
+  shares: { symbol: string; percent: number }[];
+  /** All smaller positions together. */
+  remainder: { count: number; percent: number };
+}
+
+/** Omits positions whose market value is unknown or 0. */
+export function getAllocation(positions: readonly Position[]): Allocation {
+  const total = sumValues(positions.map(({ marketValue }) => marketValue ?? 0));
+  const allShares = positions
+    .flatMap(({ symbol, marketValue }) =>
+      marketValue ? [{ symbol, percent: (marketValue * 100) / total }] : [],
+    )
+    .sort((a, b) => b.percent - a.percent);
+  const shares = allShares
+    .slice(0, MAX_SHARE_COUNT)
+    .filter(({ percent }) => percent >= MIN_SHARE_PERCENT);
+  const otherPercents = allShares.slice(shares.length).map(({ percent }) => percent);
+  return { shares, remainder: { count: otherPercents.length, percent: sumValues(otherPercents) } };
+}
+
+/** Null if the market value is unknown, or `equity` is unknown or not positive. */
+export function getEquityPercent(
+  { marketValue }: Position,
+  equity: number | undefined,
+): number | null {
+  return marketValue !== null && equity !== undefined && equity > 0
+    ? (marketValue * 100) / equity
+    : null;
+}

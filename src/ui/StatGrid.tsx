@@ -1,0 +1,27 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { StatRow } from './Stat';
+
+interface StatGridProps {
+  columnCount: number;
+  /** `Stat` elements. */
+  children: ReactNode;
+}
+
+export function StatGrid({ columnCount, children }: StatGridProps): ReactElement {
+  const stats = Children.toArray(children);
+  const rowCount = Math.ceil(stats.length / columnCount);
+  return (
+    <View style={styles.grid}>
+      {Array.from({ length: rowCount }, (_row, rowIndex) => (
+        <StatRow key={rowIndex}>
+          {stats.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)}
+        </StatRow>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { gap: 16 },
+});
