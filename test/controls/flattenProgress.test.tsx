@@ -1,0 +1,106 @@
+import { screen } from '@testing-library/react-native';
+import { createMockEngine } from '@dev/mock-engine/createMockEngine';
+import { createPosition } from '@test/support/builders';
+import { confirmFlatten, getButton, getLastOutcome } from '@test/support/controls';
+import { advanceTime, pressButton, renderApp } from '@test/support/renderApp';
+import { getRequests, getSentControls } from '@test/support/requests';
+
+/** The mock engine has five positions, and closes one every 0.9 s. */
+async function flattenEngine(options = {}) {
+  const { engine } = await renderApp({ engine: createMockEngine(options) });
+  await confirmFlatten();
+  return engine;
+}
+
+test('an accepted flatten is not yet flat', async () => {
+  await flattenEngine();
+  expect(screen.getByText('0 of 5 closed')).toBeOnTheScreen();
+});
+
+test('positions are counted as they close', async () => {
+  await flattenEngine();
+  await advanceTime(2000);
+  expect(screen.getByText('2 of 5 closed')).toBeOnTheScreen();
+});
+
+test('the account is flat when every position has closed', async () => {
+  await flattenEngine();
+  await advanceTime(7000);
+  expect(screen.getByText(/^Flat at \d\d:\d\d:\d\d$/)).toBeOnTheScreen();
+});
+
+test('a position that the engine opens again ends the flat state', async () => {
+  const engine = await flattenEngine();
+  await advanceTime(7000);
+  engine.setResponse('positions', [createPosition({ symbol: 'F' })]);
+  await advanceTime(10_000);
+  expect(screen.getByText('5 of 6 closed')).toBeOnTheScreen();
+});
+
+test('a running engine can be stopped from the progress sheet', async () => {
+  const engine = await flattenEngine();
+  await pressButton('Stop the engine');
+  await pressButton('Stop engine');
+  expect(getSentControls(engine)).toEqual(['flatten', 'stop']);
+});
+
+test('closing the sheet leaves the progress on Dashboard', async () => {
+  await flattenEngine();
+  await pressButton('Close');
+  await advanceTime(2000);
+  expect(getButton('Flatten progress: 2 of 5 closed')).toBeVisible();
+});
+
+test('a rejected closing order is named', async () => {
+  await flattenEngine({ unclosableSymbol: 'TSLA' });
+  expect(screen.getByText('Still open · order rejected')).toBeOnTheScreen();
+});
+
+test('after 60 s, a position that is still open is named with the advice to check the broker', async () => {
+  await flattenEngine({ unclosableSymbol: 'TSLA' });
+  await advanceTime(60_000);
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'Not confirmed closed: TSLA60 s have passed. Check your broker.',
+  );
+});
+
+test('the empty account of another mode is not taken for flat', async () => {
+  const engine = await flattenEngine();
+  engine.data.status.mode = 'live';
+  engine.setResponse('positions', []);
+  engine.setResponse('orders', []);
+  await advanceTime(12_000);
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /^Not confirmed closed: AAPL.*changed mode\. Check your broker\.$/,
+  );
+});
+
+test('failing reads confirm nothing', async () => {
+  const engine = await flattenEngine();
+  engine.setOptions({ fault: 'server-error', faultEndpoint: 'orders' });
+  await advanceTime(7000);
+  expect(screen.getByText('0 of 5 closed')).toBeOnTheScreen();
+  expect(screen.getByText('Progress can’t be read')).toBeOnTheScreen();
+});
+
+test('a flatten whose response is dropped is confirmed when the account is flat', async () => {
+  await flattenEngine({ fault: 'dropped-response', faultEndpoint: 'control' });
+  await pressButton('Close');
+  await advanceTime(7000);
+  expect(getLastOutcome()).toHaveTextContent(/^Flatten confirmed/);
+});
+
+test('a rejected flatten is not followed', async () => {
+  await renderApp({ responses: { control: { status: 'rejected', message: 'Market closed' } } });
+  await confirmFlatten();
+  expect(getLastOutcome()).toHaveTextContent(/^Flatten rejected/);
+  expect(screen.queryByText(/of 5 closed/)).toBeNull();
+});
+
+test('a flat account is not polled after 60 s', async () => {
+  const engine = await flattenEngine();
+  await advanceTime(61_000);
+  const readCount = getRequests(engine, '/orders').length;
+  await advanceTime(30_000);
+  expect(getRequests(engine, '/orders')).toHaveLength(readCount);
+});
