@@ -24,6 +24,8 @@ interface LogEntryRowProps {
   searchText?: string;
   /** The formatted time. Defaults to the time of day, for a row below a day heading. */
   time?: string;
+  /** Names the log as the source, for a timeline that also has signals and orders. */
+  hasSourceLabel?: boolean;
 }
 
 /** A tap expands the entry. It works inside and outside a FlashList. */
@@ -32,6 +34,7 @@ export const LogEntryRow = memo(function LogEntryRow({
   hasConnector,
   searchText = '',
   time: customTime,
+  hasSourceLabel,
 }: LogEntryRowProps): ReactElement {
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [getLogEntryKey(entry)]);
   const getVisibleText = (text: string): string =>
@@ -52,6 +55,7 @@ export const LogEntryRow = memo(function LogEntryRow({
       title={<HighlightedText text={message} searchText={searchText} />}
       subtitle={
         <>
+          {hasSourceLabel && 'Log · '}
           {levelBadge && (
             <Text variant="caption" tone={levelBadge.tone}>
               {level}

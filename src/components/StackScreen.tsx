@@ -24,7 +24,7 @@ export function StackScreen({ title, staleDataTime, children }: StackScreenProps
           <BackButton />
         </View>
         <View style={styles.title}>
-          <Text role="heading" variant="heading" numberOfLines={1}>
+          <Text role="heading" variant="heading" style={styles.titleText}>
             {title}
           </Text>
           {typeof staleDataTime === 'number' && <LastUpdatedLabel time={staleDataTime} />}
@@ -46,4 +46,6 @@ const styles = StyleSheet.create({
   start: { alignItems: 'flex-start', paddingLeft: 4 },
   end: { alignItems: 'flex-end', paddingRight: SPACING.screenMargin },
   title: { flex: 1, alignItems: 'center' },
+  // Wraps, because a title can be a symbol, which is never truncated.
+  titleText: { alignSelf: 'stretch', textAlign: 'center' },
 });

@@ -26,14 +26,17 @@ export function describeOrderSize(
 }
 
 /** The type and its prices: ["Limit $99.50"], or ["Stop limit", "stop $99.00", "limit $98.90"]. */
-export function describeOrderTerms(order: Order, { formatPrice }: AmountFormat): string[] {
+export function describeOrderTerms(
+  order: Order,
+  { formatPrice }: AmountFormat,
+): [type: string, ...prices: string[]] {
   const { type, limitPrice, stopPrice } = order;
   if (type === 'limit' && stopPrice === null) return [`Limit ${formatPrice(limitPrice)}`];
   if (type === 'stop' && stopPrice !== null && limitPrice === null)
     return [`Stop ${formatPrice(stopPrice)}`];
 
-  const terms = [formatEnumValue(type)];
-  if (stopPrice !== null) terms.push(`stop ${formatPrice(stopPrice)}`);
-  if (limitPrice !== null || type === 'stop_limit') terms.push(`limit ${formatPrice(limitPrice)}`);
-  return terms;
+  const prices: string[] = [];
+  if (stopPrice !== null) prices.push(`stop ${formatPrice(stopPrice)}`);
+  if (limitPrice !== null || type === 'stop_limit') prices.push(`limit ${formatPrice(limitPrice)}`);
+  return [formatEnumValue(type), ...prices];
 }

@@ -33,3 +33,11 @@ export function countCheckResults(
   for (const { result } of checklist) counts[result] += 1;
   return counts;
 }
+
+/** For example "4 passed · 1 failed · 1 n/a". */
+export function describeCheckResults(checks: readonly Check[]): string {
+  const { pass, fail, na } = countCheckResults(checks);
+  return [`${pass} passed`, fail > 0 && `${fail} failed`, na > 0 && `${na} n/a`]
+    .filter(Boolean)
+    .join(' · ');
+}

@@ -3,7 +3,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { memo, type ReactElement } from 'react';
 import { getExcerpt } from '@/format/matches';
-import { formatDecimal } from '@/format/numbers';
+import { formatConfidence } from '@/format/numbers';
 import { formatEnumValue } from '@/format/text';
 import type { ActivityEvent } from '@/model/activity';
 import type { Order } from '@/model/order';
@@ -26,7 +26,7 @@ const SignalEventRow = memo(function SignalEventRow({
   ...rowProps
 }: RowProps & { signal: Signal }): ReactElement {
   const router = useRouter();
-  const title = `${signal.action}, confidence ${formatDecimal(signal.confidence, 0)}`;
+  const title = `${signal.action}, confidence ${formatConfidence(signal.confidence)}`;
   const reason = getExcerpt(signal.reason);
   return (
     <TimelineRow
@@ -50,17 +50,18 @@ const OrderEventRow = memo(function OrderEventRow({
 }: RowProps & Order & { orderKey: string }): ReactElement {
   const router = useRouter();
   const format = useAmountFormat();
-  const terms = [describeOrderSize(order, format), ...describeOrderTerms(order, format)];
+  const size = describeOrderSize(order, format);
+  const [type, ...prices] = describeOrderTerms(order, format);
   const status = formatEnumValue(order.status);
   return (
     <TimelineRow
       icon={ArrowLeftRight}
       tone={getOrderStatusTone(order.status)}
-      title={terms.join(' · ')}
-      subtitle={`Order · ${status}`}
+      title={`${size} · ${type}`}
+      subtitle={['Order', status, ...prices].join(' · ')}
       time={time}
       hasConnector={hasConnector}
-      accessibilityLabel={`Order: ${[...terms, status, time].join(', ')}`}
+      accessibilityLabel={`Order: ${[size, type, ...prices, status, time].join(', ')}`}
       onPress={() => router.navigate(getOrderHref(orderKey))}
     />
   );
@@ -77,6 +78,6 @@ export function ActivityEventRow({
     case 'order':
       return <OrderEventRow {...rowProps} {...event.order} orderKey={event.orderKey} />;
     case 'log':
-      return <LogEntryRow {...rowProps} entry={event.entry} />;
+      return <LogEntryRow {...rowProps} entry={event.entry} hasSourceLabel />;
   }
 }

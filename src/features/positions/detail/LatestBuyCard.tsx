@@ -7,10 +7,10 @@ import { PagingFooter } from '@/components/PagingFooter';
 import { QueryContent } from '@/components/QueryContent';
 import { getSignalHref } from '@/components/routes';
 import { getExcerpt } from '@/format/matches';
-import { formatDecimal } from '@/format/numbers';
+import { formatConfidence } from '@/format/numbers';
 import { formatTimestamp } from '@/format/time';
 import { findLatestBuySignal } from '@/model/activity';
-import { countCheckResults } from '@/model/checklist';
+import { describeCheckResults } from '@/model/checklist';
 import { getSignalKey, type Signal } from '@/model/signal';
 import { useSignals, type FeedQuery } from '@/queries/feedQueries';
 import { Card } from '@/ui/Card';
@@ -28,9 +28,8 @@ function BuySignalCard({ title, signal }: { title: string; signal: Signal }): Re
   const router = useRouter();
   const time = formatTimestamp(signal.createdAt, useToday());
   const reason = getExcerpt(signal.reason) || 'No reason given';
-  const { pass, total } = countCheckResults(signal.checks);
-  const checkSummary = `${pass} of ${total} passed`;
-  const confidence = `Confidence ${formatDecimal(signal.confidence, 0)}`;
+  const checkSummary = describeCheckResults(signal.checks);
+  const confidence = `Confidence ${formatConfidence(signal.confidence)}`;
 
   return (
     <RowPressable

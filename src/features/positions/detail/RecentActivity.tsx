@@ -5,7 +5,7 @@ import { ActivityGap } from '@/components/activity/ActivityGap';
 import { ActivityLink } from '@/components/activity/ActivityLink';
 import { ActivityNotices } from '@/components/activity/ActivityNotices';
 import { QueryContent } from '@/components/QueryContent';
-import { formatTimestamp } from '@/format/time';
+import { formatDay, formatTime, getStartOfDay } from '@/format/time';
 import type { ActivityEvent } from '@/model/activity';
 import type { ActivityQuery } from '@/queries/useActivity';
 import { Text } from '@/ui/Text';
@@ -35,7 +35,11 @@ function RecentEvents({
         <ActivityEventRow
           key={event.key}
           event={event}
-          time={formatTimestamp(event.time, today)}
+          time={
+            getStartOfDay(event.time) === today
+              ? formatTime(event.time)
+              : formatDay(event.time, today)
+          }
           hasConnector={index < events.length - 1}
         />
       ))}

@@ -12,9 +12,9 @@ import { formatEnumValue } from '@/format/text';
 import { formatTimestamp } from '@/format/time';
 import { getFillPrice, type Order } from '@/model/order';
 import { Chip } from '@/ui/Chip';
+import { layoutStyles } from '@/ui/layoutStyles';
 import { RowPressable } from '@/ui/RowPressable';
 import { Text } from '@/ui/Text';
-import { rowStyles } from './rowStyles';
 
 /** The fields are separate props, so that `memo` compares their values and not an object's identity. */
 interface OrderRowProps extends Order {
@@ -43,17 +43,19 @@ export const OrderRow = memo(function OrderRow({
       testID="order-row"
       aria-label={[order.symbol, ...details, status, time].join(', ')}
       onPress={() => router.navigate(getOrderHref(orderKey))}
-      style={rowStyles.row}
+      style={styles.row}
     >
-      <View style={rowStyles.startColumn}>
-        <Text variant="heading">{order.symbol}</Text>
-        <Text variant="caption" tone="secondary" isTabular>
+      <View style={layoutStyles.spreadRow}>
+        <Text variant="heading" style={layoutStyles.shrink}>
+          {order.symbol}
+        </Text>
+        <Chip label={status} tone={getOrderStatusTone(order.status)} />
+      </View>
+      <View style={styles.detailLine}>
+        <Text variant="caption" tone="secondary" isTabular style={layoutStyles.fill}>
           {details.join(' · ')}
         </Text>
-      </View>
-      <View style={[rowStyles.endColumn, styles.statusColumn]}>
-        <Chip label={status} tone={getOrderStatusTone(order.status)} />
-        <Text variant="caption" tone="secondary" isTabular>
+        <Text variant="caption" tone="secondary" isTabular style={styles.time}>
           {time}
         </Text>
       </View>
@@ -62,6 +64,8 @@ export const OrderRow = memo(function OrderRow({
 });
 
 const styles = StyleSheet.create({
-  // The chip is 2 pt taller than the symbol. This keeps both captions on one baseline.
-  statusColumn: { marginTop: -2 },
+  // The chip is 2 pt taller than a line of text. This padding gives the height of `RowSkeletons`.
+  row: { paddingVertical: 13, gap: 2 },
+  detailLine: { flexDirection: 'row', gap: 12 },
+  time: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-/** Shared by position rows, order rows and their skeleton, so that all have the same height. */
+/** Shared by a position row and its skeleton, so that both have the same height. */
 export const rowStyles = StyleSheet.create({
   // A figure is never truncated: columns that do not fit move to a line of their own.
   row: {
