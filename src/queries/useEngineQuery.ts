@@ -1,6 +1,6 @@
-import { keepPreviousData, useQuery, type QueryState } from '@tanstack/react-query';
+import { hashKey, keepPreviousData, useQuery, type QueryState } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import { toEngineError, type EngineError } from '@/engine/EngineError';
 import { useIsOffline } from '@/services/ServicesContext';
@@ -84,6 +84,16 @@ export function useEngineQuery<Data>(
   });
 
   const { isPlaceholderData, refetch: refetchQuery } = query;
+  // `refetchOnMount` does not apply when a mounted screen enables a query or changes its key.
+  const refetchIfDue = useEffectEvent(() => {
+    const state = session.queryClient.getQueryState(definition.queryKey);
+    if (isFocused && state?.fetchStatus === 'idle' && shouldRefetch({ state })) void refetchQuery();
+  });
+  const queryHash = hashKey(definition.queryKey);
+  useEffect(() => {
+    if (isEnabled) refetchIfDue();
+  }, [isEnabled, queryHash]);
+
   const hasOwnData = query.data !== undefined && !isPlaceholderData;
   const lastError = useRetainedError(query.error, query.errorUpdatedAt, hasOwnData);
   const isPreviousData = isPlaceholderData && !lastError;
