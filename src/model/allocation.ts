@@ -11,13 +11,14 @@ export interface Allocation {
   remainder: { count: number; percent: number };
 }
 
-/** Omits positions whose market value is unknown or 0. */
+/** Omits positions whose market value is unknown or not positive. */
 export function getAllocation(positions: readonly Position[]): Allocation {
-  const total = sumValues(positions.map(({ marketValue }) => marketValue ?? 0));
-  const allShares = positions
-    .flatMap(({ symbol, marketValue }) =>
-      marketValue ? [{ symbol, percent: (marketValue * 100) / total }] : [],
-    )
+  const holdings = positions
+    .map(({ symbol, marketValue }) => ({ symbol, value: marketValue ?? 0 }))
+    .filter(({ value }) => value > 0);
+  const total = sumValues(holdings.map(({ value }) => value));
+  const allShares = holdings
+    .map(({ symbol, value }) => ({ symbol, percent: (value * 100) / total }))
     .sort((a, b) => b.percent - a.percent);
   const shares = allShares
     .slice(0, MAX_SHARE_COUNT)

@@ -69,6 +69,34 @@ function describeAbsence(symbol: string, { data, paging }: FeedQuery<Signal>): s
   return `The engine lists no BUY signal for ${symbol}.`;
 }
 
+function NoBuySignal({
+  symbol,
+  query,
+}: {
+  symbol: string;
+  query: FeedQuery<Signal>;
+}): ReactElement {
+  return (
+    <QueryContent
+      query={query}
+      subject="BUY signals"
+      skeleton={
+        <>
+          <TextSkeleton variant="body" width="85%" />
+          <TextSkeleton variant="caption" width="55%" />
+        </>
+      }
+    >
+      {() => (
+        <View>
+          <Text tone="secondary">{describeAbsence(symbol, query)}</Text>
+          <PagingFooter paging={query.paging} label="Search older signals" />
+        </View>
+      )}
+    </QueryContent>
+  );
+}
+
 interface LatestBuyCardProps {
   symbol: string;
   /** The symbol's signals, of every action. */
@@ -97,23 +125,12 @@ export function LatestBuyCard({ symbol, signals }: LatestBuyCardProps): ReactEle
       <Text role="heading" variant="heading">
         {TITLE}
       </Text>
-      <QueryContent
-        query={query}
-        subject="BUY signals"
-        skeleton={
-          <>
-            <TextSkeleton variant="body" width="85%" />
-            <TextSkeleton variant="caption" width="55%" />
-          </>
-        }
-      >
-        {() => (
-          <View>
-            <Text tone="secondary">{describeAbsence(symbol, query)}</Text>
-            <PagingFooter paging={query.paging} label="Search older signals" />
-          </View>
-        )}
-      </QueryContent>
+      {/* The timeline below gives the cause of this failure, and its remedy. */}
+      {signals.error && !signals.data ? (
+        <Text tone="secondary">Unknown until the signals load.</Text>
+      ) : (
+        <NoBuySignal symbol={symbol} query={query} />
+      )}
     </Card>
   );
 }
