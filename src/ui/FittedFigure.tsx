@@ -7,6 +7,8 @@ import { TYPOGRAPHY, type TextVariant } from './tokens';
 // Advance widths of Inter SemiBold's tabular glyphs, in em.
 const DIGIT_WIDTH = 0.65;
 const SEPARATOR_WIDTH = 0.28;
+/** The width of M, so that a currency code or a unit such as K always fits. */
+const CAPITAL_WIDTH = 0.93;
 
 interface FittedFigureProps extends Pick<TextProps, 'tone' | 'weight' | 'style'> {
   text: string;
@@ -15,10 +17,14 @@ interface FittedFigureProps extends Pick<TextProps, 'tone' | 'weight' | 'style'>
   hasMutedDecimals?: boolean;
 }
 
+function getGlyphWidth(glyph: string): number {
+  if (/[A-Z]/.test(glyph)) return CAPITAL_WIDTH;
+  return /[.,\s]/.test(glyph) ? SEPARATOR_WIDTH : DIGIT_WIDTH;
+}
+
 function estimateWidth(text: string, variant: TextVariant): number {
   const { fontSize, letterSpacing } = TYPOGRAPHY[variant];
-  const digitCount = text.replace(/[.,\s]/g, '').length;
-  const emCount = digitCount * DIGIT_WIDTH + (text.length - digitCount) * SEPARATOR_WIDTH;
+  const emCount = Array.from(text).reduce((sum, glyph) => sum + getGlyphWidth(glyph), 0);
   return (emCount * fontSize + text.length * letterSpacing) * PixelRatio.getFontScale();
 }
 
