@@ -7,6 +7,8 @@ import { TYPOGRAPHY, type TextVariant } from './tokens';
 // Advance widths of Inter SemiBold's tabular glyphs, in em.
 const DIGIT_WIDTH = 0.65;
 const SEPARATOR_WIDTH = 0.28;
+/** The capitals of a currency code such as USDT are wider than digits. */
+const LETTER_WIDTH = 0.78;
 /** The width of M, so that a currency code or a unit such as K always fits. */
 const CAPITAL_WIDTH = 0.93;
 
