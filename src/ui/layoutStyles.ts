@@ -3,8 +3,9 @@ import { SPACING } from './tokens';
 
 /** Layout styles that many components share. */
 export const layoutStyles = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  // With a minimum width of 0, a word that is wider than its row wraps.
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   /** A label at the start and a value at the end. With large text, the value moves to its own line. */
   spreadRow: {
