@@ -7,10 +7,10 @@ import { TYPOGRAPHY, type TextVariant } from './tokens';
 // Advance widths of Inter SemiBold's tabular glyphs, in em.
 const DIGIT_WIDTH = 0.65;
 const SEPARATOR_WIDTH = 0.28;
-/** The capitals of a currency code such as USDT are wider than digits. */
-const LETTER_WIDTH = 0.78;
 /** The width of M, so that a currency code or a unit such as K always fits. */
 const CAPITAL_WIDTH = 0.93;
+/** Widths and font sizes are rounded to pixels, so an exact fit can still wrap. */
+const USABLE_WIDTH_RATIO = 0.96;
 
 interface FittedFigureProps extends Pick<TextProps, 'tone' | 'weight' | 'style'> {
   text: string;
@@ -43,7 +43,8 @@ export function FittedFigure({
 }: FittedFigureProps): ReactElement {
   const colors = useColors();
   const [width, setWidth] = useState(0);
-  const scale = width > 0 ? Math.min(width / estimateWidth(text, variant), 1) : 1;
+  const scale =
+    width > 0 ? Math.min((width * USABLE_WIDTH_RATIO) / estimateWidth(text, variant), 1) : 1;
   const { fontSize, letterSpacing } = TYPOGRAPHY[variant];
   const decimalIndex = hasMutedDecimals ? text.lastIndexOf('.') : -1;
 
