@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/root/NotFoundScreen';
+export { ConnectScreen as default } from '@/features/connect/ConnectScreen';

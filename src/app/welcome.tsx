@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/root/NotFoundScreen';
+export { WelcomeScreen as default } from '@/features/connect/WelcomeScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/root/NotFoundScreen';
+export { EditConnectionScreen as default } from '@/features/connect/EditConnectionScreen';
