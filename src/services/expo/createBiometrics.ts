@@ -20,19 +20,24 @@ const RESULTS_BY_ERROR: Partial<Record<LocalAuthenticationError, AuthenticationR
   user_fallback: 'canceled',
   lockout: 'lockedOut',
   not_enrolled: 'notEnrolled',
-  not_available: 'noHardware',
   passcode_not_set: 'noPasscode',
 };
 
-async function hasFaceId(): Promise<boolean> {
+async function getMethodName(): Promise<'Face ID' | 'Touch ID' | 'biometrics'> {
+  if (Platform.OS !== 'ios') return 'biometrics';
   const types = await supportedAuthenticationTypesAsync();
-  return Platform.OS === 'ios' && types.includes(AuthenticationType.FACIAL_RECOGNITION);
+  if (types.includes(AuthenticationType.FACIAL_RECOGNITION)) return 'Face ID';
+  return types.includes(AuthenticationType.FINGERPRINT) ? 'Touch ID' : 'biometrics';
+}
+
+/** iOS reports a denied Face ID permission as missing hardware, but still reports the sensor type. */
+async function getUnavailabilityReason(): Promise<AuthenticationResult> {
+  return (await getMethodName()) === 'Face ID' ? 'permissionDenied' : 'noHardware';
 }
 
 /** Returns the reason why a strong biometric prompt cannot succeed, or null if it can. */
 async function checkStrongBiometrics(): Promise<AuthenticationResult | null> {
-  // iOS reports a denied Face ID permission as missing hardware, but still reports the sensor type.
-  if (!(await hasHardwareAsync())) return (await hasFaceId()) ? 'permissionDenied' : 'noHardware';
+  if (!(await hasHardwareAsync())) return getUnavailabilityReason();
   if (!(await isEnrolledAsync())) return 'notEnrolled';
   // On Android, `isEnrolledAsync` also accepts a weak method such as camera face unlock.
   return (await getEnrolledLevelAsync()) === SecurityLevel.BIOMETRIC_WEAK ? 'notEnrolled' : null;
@@ -53,7 +58,10 @@ export function createBiometrics(): Biometrics {
       const preconditionFailure = await checkPrecondition();
       if (preconditionFailure) return preconditionFailure;
       const result = await authenticateAsync(options);
-      return result.success ? 'success' : (RESULTS_BY_ERROR[result.error] ?? 'failed');
+      if (result.success) return 'success';
+      // The first prompt asks for the Face ID permission, after the precondition has passed.
+      if (result.error === 'not_available') return getUnavailabilityReason();
+      return RESULTS_BY_ERROR[result.error] ?? 'failed';
     });
   }
 
@@ -70,9 +78,6 @@ export function createBiometrics(): Biometrics {
     authenticateOwner: (promptMessage) => authenticate(checkPasscode, { promptMessage }),
     isPromptOpen,
     subscribeToResults,
-    async getMethodName() {
-      if (Platform.OS !== 'ios') return 'biometrics';
-      return (await hasFaceId()) ? 'Face ID' : 'Touch ID';
-    },
+    getMethodName,
   };
 }
