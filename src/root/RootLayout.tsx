@@ -6,6 +6,7 @@ import { useSessionState } from '@/session/SessionContext';
 import { useColors } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { DARK_COLORS, type Colors } from '@/ui/tokens';
+import { ForgetFailureScreen, LoadFailureScreen } from './StorageFailureScreens';
 
 function createNavigationTheme(colors: Colors): Theme {
   const { background, border, textPrimary, negative } = colors;
@@ -23,6 +24,26 @@ function createNavigationTheme(colors: Colors): Theme {
   };
 }
 
+function RootContent({ hasSession }: { hasSession: boolean }): ReactElement {
+  const hasLoadFailed = useSessionState((state) => state.loadStatus === 'failed');
+  const hasForgetFailed = useSessionState((state) => state.hasForgetFailed);
+  if (hasLoadFailed) return <LoadFailureScreen />;
+  if (hasForgetFailed) return <ForgetFailureScreen />;
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={hasSession} redirectTo="welcome">
+        {/* A second instance, pushed by a link, would have its own app lock and controller. */}
+        <Stack.Screen name="(private)" dangerouslySingular />
+      </Stack.Protected>
+      <Stack.Protected guard={!hasSession} redirectTo="(private)">
+        <Stack.Screen name="welcome" />
+        <Stack.Screen name="connect" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
 export function RootLayout(): ReactElement {
   const { splashScreen } = useServices();
   const theme = createNavigationTheme(useColors());
@@ -33,15 +54,7 @@ export function RootLayout(): ReactElement {
   return (
     <ThemeProvider value={theme}>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={hasSession} redirectTo="welcome">
-          <Stack.Screen name="(private)" />
-        </Stack.Protected>
-        <Stack.Protected guard={!hasSession} redirectTo="(private)">
-          <Stack.Screen name="welcome" />
-          <Stack.Screen name="connect" />
-        </Stack.Protected>
-      </Stack>
+      <RootContent hasSession={hasSession} />
       {/* A session has its own host, behind the app lock. */}
       {!hasSession && <ToastHost />}
     </ThemeProvider>

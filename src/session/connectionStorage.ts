@@ -29,24 +29,46 @@ async function loadCredentialIds(secureStore: KeyValueStore): Promise<string[]> 
   return text === null ? [] : (decodeRecord(text, z.array(z.string())) ?? []);
 }
 
+async function deleteCredentials(secureStore: KeyValueStore, ids: string[]): Promise<void> {
+  await Promise.all(ids.map((id) => secureStore.removeItem(getCredentialsKey(id))));
+}
+
+async function loadConnectionRecord(storage: KeyValueStore): Promise<Connection | null> {
+  const text = await storage.getItem(CONNECTION_KEY);
+  if (text === null) return null;
+  const connection = decodeRecord(text, connectionSchema);
+  if (!connection) throw new Error(`Invalid record under storage key "${CONNECTION_KEY}".`);
+  return connection;
+}
+
 /** Deletes the credentials of every connection but `retainedId`. */
-export async function deleteCredentials(
+export async function deleteOrphanedCredentials(
   secureStore: KeyValueStore,
   retainedId?: string,
 ): Promise<void> {
-  const obsoleteIds = (await loadCredentialIds(secureStore)).filter((id) => id !== retainedId);
-  if (obsoleteIds.length === 0) return;
-  await Promise.all(obsoleteIds.map((id) => secureStore.removeItem(getCredentialsKey(id))));
+  const orphanedIds = (await loadCredentialIds(secureStore)).filter((id) => id !== retainedId);
+  if (orphanedIds.length === 0) return;
+  await deleteCredentials(secureStore, orphanedIds);
   if (retainedId) await secureStore.setItem(CREDENTIAL_IDS_KEY, encodeRecord([retainedId]));
   else await secureStore.removeItem(CREDENTIAL_IDS_KEY);
 }
 
+/** Call it before `deleteConnection`, because it can need the connection's id. */
+export async function deleteAllCredentials({ storage, secureStore }: Stores): Promise<void> {
+  // Android can delete an item that it can no longer decrypt, so an unreadable list is not fatal.
+  const ids = await loadCredentialIds(secureStore).catch(async (error: unknown) => {
+    const connection = await loadConnectionRecord(storage);
+    if (!connection) throw error;
+    return [connection.id];
+  });
+  await deleteCredentials(secureStore, ids);
+  await secureStore.removeItem(CREDENTIAL_IDS_KEY);
+}
+
 /** Rejects when a store cannot be read, or when the stored connection is invalid. */
 export async function loadConnection(stores: Stores): Promise<StoredConnection | null> {
-  const connectionText = await stores.storage.getItem(CONNECTION_KEY);
-  if (connectionText === null) return null;
-  const connection = decodeRecord(connectionText, connectionSchema);
-  if (!connection) throw new Error(`Invalid record under storage key "${CONNECTION_KEY}".`);
+  const connection = await loadConnectionRecord(stores.storage);
+  if (!connection) return null;
   const text = await stores.secureStore.getItem(getCredentialsKey(connection.id));
   return { connection, credentials: text === null ? null : decodeRecord(text, credentialsSchema) };
 }

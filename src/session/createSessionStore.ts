@@ -4,8 +4,9 @@ import { DEFAULT_SETTINGS, type Settings } from '@/model/settings';
 import type { Services } from '@/services/Services';
 import { deleteCache } from './cacheStorage';
 import {
+  deleteAllCredentials,
   deleteConnection,
-  deleteCredentials,
+  deleteOrphanedCredentials,
   loadConnection,
   saveConnection,
 } from './connectionStorage';
@@ -15,19 +16,21 @@ import { loadSettings, saveSettings } from './settingsStorage';
 export interface SessionState {
   /** `failed`: the phone's storage or keychain could not be read. Nothing was erased. */
   loadStatus: 'loading' | 'loaded' | 'failed';
+  /** The last `forget` left data on the phone. */
+  hasForgetFailed: boolean;
   session: Session | null;
   settings: Settings;
 }
 
-/** Every action but `load` rejects when the phone's storage or keychain fails. */
+/** If the storage or keychain fails, `load` and `forget` resolve to false; the others reject. */
 export interface SessionActions {
-  load: () => Promise<void>;
+  load: () => Promise<boolean>;
   connect: (
     engine: Pick<Connection, 'baseUrl' | 'label'>,
     credentials: Credentials,
   ) => Promise<void>;
   /** Deletes the connection, its credentials and its cache, and turns the app lock off. */
-  forget: () => Promise<void>;
+  forget: () => Promise<boolean>;
   enterDemo: () => Promise<void>;
   exitDemo: () => Promise<void>;
   updateSettings: (changes: Partial<Settings>) => Promise<void>;
@@ -41,16 +44,21 @@ export function createSessionStore(services: Services): SessionStore {
   const { storage, secureStore } = services;
   const store = createStore<SessionState>(() => ({
     loadStatus: 'loading',
+    hasForgetFailed: false,
     session: null,
     settings: DEFAULT_SETTINGS,
   }));
+  let savedSettings = DEFAULT_SETTINGS;
 
-  async function deleteUnusedCredentials(connectionId?: string): Promise<void> {
+  /** Deletes what an uninstall, an edit or a failed `forget` left behind. */
+  async function deleteOrphanedData(connectionId?: string): Promise<void> {
+    const deletions = [deleteOrphanedCredentials(secureStore, connectionId)];
+    if (connectionId === undefined) deletions.push(deleteCache(storage));
     // A failure loses nothing, and the next launch tries again.
-    await deleteCredentials(secureStore, connectionId).catch(() => undefined);
+    await Promise.allSettled(deletions);
   }
 
-  async function load(): Promise<void> {
+  async function load(): Promise<boolean> {
     try {
       const [settings, stored] = await Promise.all([
         loadSettings(storage),
@@ -59,21 +67,25 @@ export function createSessionStore(services: Services): SessionStore {
       let session: Session | null = null;
       if (stored) session = await createConnectedSession(services, stored);
       else if (settings.demo) session = createDemoSession(services);
+      savedSettings = settings;
       store.setState({ loadStatus: 'loaded', session, settings });
-      await deleteUnusedCredentials(stored?.connection.id);
+      await deleteOrphanedData(stored?.connection.id);
+      return true;
     } catch {
       store.setState({ loadStatus: 'failed' });
+      return false;
     }
   }
 
   async function updateSettings(changes: Partial<Settings>): Promise<void> {
-    const previousSettings = store.getState().settings;
-    const settings = { ...previousSettings, ...changes };
+    const settings = { ...store.getState().settings, ...changes };
     store.setState({ settings });
     try {
       await saveSettings(storage, settings);
+      savedSettings = settings;
     } catch (error) {
-      store.setState({ settings: previousSettings });
+      // A later update includes `changes`, so its own write decides whether they remain.
+      if (store.getState().settings === settings) store.setState({ settings: savedSettings });
       throw error;
     }
   }
@@ -89,24 +101,31 @@ export function createSessionStore(services: Services): SessionStore {
 
     await saveConnection(services, connection, credentials);
     await previous?.dispose();
+    // If this fails, the new session's first cache write replaces the previous engine's data.
+    if (!isSameEngine) await deleteCache(storage).catch(() => undefined);
     store.setState({
       session: await createConnectedSession(services, { connection, credentials }),
     });
-    await deleteUnusedCredentials(connection.id);
+    await deleteOrphanedData(connection.id);
   };
 
-  async function forget(): Promise<void> {
+  /** The lock stays on if the connection that it protects could not be deleted. */
+  async function deleteConnectionAndLock(): Promise<void> {
+    await deleteConnection(storage);
+    await updateSettings({ biometricLock: false, demo: false });
+  }
+
+  async function forget(): Promise<boolean> {
     const { session } = store.getState();
-    store.setState({ session: null, loadStatus: 'loaded' });
+    store.setState({ session: null });
     // Each deletion runs even if another fails.
     const results = await Promise.allSettled([
-      deleteCredentials(secureStore),
+      deleteAllCredentials(services).finally(deleteConnectionAndLock),
       Promise.resolve(session?.dispose()).then(() => deleteCache(storage)),
-      // The lock stays on if the connection that it protects could not be deleted.
-      deleteConnection(storage).then(() => updateSettings({ biometricLock: false, demo: false })),
     ]);
-    const failureCount = results.filter((result) => result.status === 'rejected').length;
-    if (failureCount > 0) throw new Error(`${failureCount} of ${results.length} deletions failed.`);
+    const hasForgetFailed = results.some((result) => result.status === 'rejected');
+    store.setState({ loadStatus: 'loaded', hasForgetFailed });
+    return !hasForgetFailed;
   }
 
   async function enterDemo(): Promise<void> {
