@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/root/NotFoundScreen';
+export { SettingsScreen as default } from '@/features/settings/SettingsScreen';

@@ -1,0 +1,85 @@
+import { useRouter } from 'expo-router';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Server from 'lucide-react-native/icons/server';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { ForgetSheet } from '@/components/ForgetSheet';
+import { truncateText } from '@/format/text';
+import { useStatus } from '@/queries/engineQueries';
+import { useSession, useSessionActions } from '@/session/SessionContext';
+import { ListRow } from '@/ui/ListRow';
+import { TextButton } from '@/ui/TextButton';
+import { showToast } from '@/ui/toast';
+import { EngineAddress, EngineSummary } from './EngineDetails';
+import { SettingsSection } from './SettingsSection';
+
+const MAX_VERSION_LENGTH = 24;
+
+function ConnectionSection({ baseUrl }: { baseUrl: string }): ReactElement {
+  const router = useRouter();
+  const version = useStatus().data?.version;
+  const [isForgetSheetOpen, setIsForgetSheetOpen] = useState(false);
+
+  return (
+    <>
+      <SettingsSection>
+        <EngineSummary
+          icon={Server}
+          detail={`Version ${truncateText(version ?? '—', MAX_VERSION_LENGTH)}`}
+        >
+          <TextButton label="Edit" onPress={() => router.navigate('/edit-connection')} />
+        </EngineSummary>
+        <EngineAddress baseUrl={baseUrl} />
+        <ListRow
+          icon={Stethoscope}
+          label="Check engine"
+          onPress={() => router.navigate('/check-engine')}
+        />
+        <ListRow
+          icon={Trash}
+          label="Forget"
+          tone="negative"
+          hasChevron={false}
+          onPress={() => setIsForgetSheetOpen(true)}
+        />
+      </SettingsSection>
+      <ForgetSheet isOpen={isForgetSheetOpen} onClose={() => setIsForgetSheetOpen(false)} />
+    </>
+  );
+}
+
+function reportExitFailure(): void {
+  showToast({
+    tone: 'negative',
+    title: 'Couldn’t exit the demo',
+    detail: 'The phone’s storage could not be written.',
+  });
+}
+
+function DemoSection(): ReactElement {
+  const { exitDemo } = useSessionActions();
+  return (
+    <SettingsSection>
+      <EngineSummary icon={FlaskConical} detail="Exit the demo to connect your own." />
+      <ListRow
+        icon={LogOut}
+        label="Exit demo"
+        tone="accent"
+        hasChevron={false}
+        onPress={() => void exitDemo().catch(reportExitFailure)}
+      />
+    </SettingsSection>
+  );
+}
+
+/** What the app is connected to, and the way to leave it. */
+export function EngineSection(): ReactElement {
+  const session = useSession();
+  return session.kind === 'demo' ? (
+    <DemoSection />
+  ) : (
+    <ConnectionSection baseUrl={session.connection.baseUrl} />
+  );
+}
