@@ -6,16 +6,18 @@ import Logs from 'lucide-react-native/icons/logs';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import ShieldHalf from 'lucide-react-native/icons/shield-half';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getDailyLoss, type DailyLoss } from '@/model/dailyLoss';
 import { useSecondaryRisk } from '@/queries/engineQueries';
 import { useServices } from '@/services/ServicesContext';
 import { Icon } from '@/ui/Icon';
 import { useColors } from '@/ui/theme';
-import { FONT_FAMILIES, TYPOGRAPHY, type Colors } from '@/ui/tokens';
+import { TYPOGRAPHY, type Colors } from '@/ui/tokens';
 import { TabRecovery } from './ScreenRecovery';
 
 const TAB_BAR_HEIGHT = 54;
+const BADGE_SIZE = 8;
 
 function createTabOptions(title: string, icon: LucideIcon): BottomTabNavigationOptions {
   return {
@@ -39,13 +41,12 @@ function createRiskBadgeOptions(
   if (level === 'normal') return {};
   const isReached = level === 'reached';
   return {
-    tabBarBadge: '!',
+    tabBarBadge: '',
     tabBarAccessibilityLabel: `Risk, daily loss ${isReached ? 'limit reached' : 'near the limit'}`,
-    tabBarBadgeStyle: {
-      backgroundColor: isReached ? colors.negative : colors.warning,
-      color: colors.background,
-      fontFamily: FONT_FAMILIES.semibold,
-    },
+    tabBarBadgeStyle: [
+      styles.badge,
+      { backgroundColor: isReached ? colors.negative : colors.warning },
+    ],
   };
 }
 
@@ -85,3 +86,15 @@ export function TabsLayout(): ReactElement {
   const risk = useSecondaryRisk().data;
   return <TabNavigator dailyLossLevel={(risk && getDailyLoss(risk)?.level) ?? 'normal'} />;
 }
+
+const styles = StyleSheet.create({
+  // A dot beside the icon's corner. The default badge covers a quarter of the icon.
+  badge: {
+    top: -1,
+    end: -2,
+    minWidth: BADGE_SIZE,
+    height: BADGE_SIZE,
+    paddingHorizontal: 0,
+    borderRadius: BADGE_SIZE / 2,
+  },
+});
