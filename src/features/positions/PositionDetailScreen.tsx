@@ -46,7 +46,12 @@ function PositionDetail({
   return (
     <StackScreen title={symbol} staleDataTime={positions.staleDataTime}>
       <ScreenScrollView>
-        <QueryContent query={positions} subject="Position" skeleton={<PositionFigures />}>
+        <QueryContent
+          query={positions}
+          subject="Position"
+          skeleton={<PositionFigures />}
+          isFullScreen
+        >
           {(list) =>
             position ? (
               <PositionFigures position={position} />

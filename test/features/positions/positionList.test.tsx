@@ -22,7 +22,7 @@ describe('rows', () => {
   test('a row shows every column', async () => {
     await renderPositions([createPosition()]);
     expect(screen.getByTestId('position-row')).toHaveTextContent(
-      ['AAPL', 'Long 10 · avg $100.00', '$110.00', 'last', '+$100.00', '+10.00%'].join(''),
+      ['AAPL', 'last $110.00', '+$100.00', 'Long 10 · avg $100.00', '+10.00%'].join(''),
     );
   });
 

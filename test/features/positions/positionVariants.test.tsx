@@ -10,14 +10,14 @@ function getRowText(text: string) {
 test.each([
   ['decimal strings', { qty: '10', avgPrice: '101.50' }, 'Long 10 · avg $101.50'],
   ['a Decimal zero', { unrealizedPnl: '0E-8' }, '$0.00'],
-  ['a null last price', { lastPrice: null }, '—'],
+  ['a null last price', { lastPrice: null }, 'last —'],
   ['a null average price', { avgPrice: null }, 'Long 10 · avg —'],
   ['a null P/L', { unrealizedPnl: null }, '—'],
   ['a null percent', { unrealizedPnlPct: null }, '—'],
   ['a Python enum', { side: 'PositionSide.LONG' }, 'Long 10 · avg $100.00'],
   ['a negative short', { side: 'short', qty: -10 }, 'Short 10 · avg $100.00'],
-  ['a price under 1', { lastPrice: 0.4312 }, '$0.4312'],
-  ['a price far under 1', { lastPrice: 0.0000051 }, '$0.0000051'],
+  ['a price under 1', { lastPrice: 0.4312 }, 'last $0.4312'],
+  ['a price far under 1', { lastPrice: 0.0000051 }, 'last $0.0000051'],
   ['a fractional quantity', { qty: 0.123456789 }, 'Long 0.123456789 · avg $100.00'],
   ['a percent sent as a fraction', { unrealizedPnlPct: 0.1 }, '+10.00%'],
   ['a row with an unknown field', { exchange: 'NASDAQ' }, 'AAPL'],
@@ -32,7 +32,7 @@ test.each(['NaN', 'Infinity', '1.7976931348623157e308'])(
     await renderPositions(
       JSON.stringify([createPosition({ lastPrice: 'LITERAL' })]).replace('"LITERAL"', literal),
     );
-    expect(getRowText('—')).toBeVisible();
+    expect(getRowText('last —')).toBeVisible();
   },
 );
 

@@ -27,7 +27,7 @@ function Headline({ order }: { order: Order }): ReactElement {
       <View style={styles.symbolRow}>
         <Text
           variant={symbol.length > MAX_DISPLAY_SYMBOL_LENGTH ? 'figure' : 'display'}
-          style={layoutStyles.shrink}
+          style={styles.wrappingText}
         >
           {symbol}
         </Text>
@@ -64,7 +64,7 @@ function Field({ label, value }: { label: string; value: string }): ReactElement
   return (
     <View accessible style={[layoutStyles.spreadRow, styles.field]}>
       <Text tone="secondary">{label}</Text>
-      <Text weight="medium" isTabular selectable style={layoutStyles.shrink}>
+      <Text weight="medium" isTabular selectable style={styles.wrappingText}>
         {value}
       </Text>
     </View>
@@ -126,5 +126,6 @@ const styles = StyleSheet.create({
     columnGap: 12,
     paddingBottom: 2,
   },
+  wrappingText: { maxWidth: '100%' },
   field: { paddingVertical: 16 },
 });

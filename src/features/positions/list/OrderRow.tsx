@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useAmountFormat } from '@/components/AmountFormat';
 import {
   describeOrderSize,
@@ -12,9 +12,9 @@ import { formatEnumValue } from '@/format/text';
 import { formatTimestamp } from '@/format/time';
 import { getFillPrice, type Order } from '@/model/order';
 import { Chip } from '@/ui/Chip';
-import { layoutStyles } from '@/ui/layoutStyles';
 import { RowPressable } from '@/ui/RowPressable';
 import { Text } from '@/ui/Text';
+import { rowStyles } from './rowStyles';
 
 /** The fields are separate props, so that `memo` compares their values and not an object's identity. */
 interface OrderRowProps extends Order {
@@ -43,29 +43,22 @@ export const OrderRow = memo(function OrderRow({
       testID="order-row"
       aria-label={[order.symbol, ...details, status, time].join(', ')}
       onPress={() => router.navigate(getOrderHref(orderKey))}
-      style={styles.row}
+      style={rowStyles.row}
     >
-      <View style={layoutStyles.spreadRow}>
-        <Text variant="heading" style={layoutStyles.shrink}>
+      <View style={rowStyles.titleLine}>
+        <Text variant="heading" style={rowStyles.symbol}>
           {order.symbol}
         </Text>
         <Chip label={status} tone={getOrderStatusTone(order.status)} />
       </View>
-      <View style={styles.detailLine}>
-        <Text variant="caption" tone="secondary" isTabular style={layoutStyles.fill}>
+      <View style={rowStyles.detailLine}>
+        <Text variant="caption" tone="secondary" isTabular style={rowStyles.details}>
           {details.join(' · ')}
         </Text>
-        <Text variant="caption" tone="secondary" isTabular style={styles.time}>
+        <Text variant="caption" tone="secondary" isTabular>
           {time}
         </Text>
       </View>
     </RowPressable>
   );
-});
-
-const styles = StyleSheet.create({
-  // The chip is 2 pt taller than a line of text. This padding gives the height of `RowSkeletons`.
-  row: { paddingVertical: 13, gap: 2 },
-  detailLine: { flexDirection: 'row', gap: 12 },
-  time: { maxWidth: '45%', textAlign: 'right' },
 });

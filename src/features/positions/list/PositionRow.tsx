@@ -11,9 +11,11 @@ import { ChangeFlash } from '@/ui/ChangeFlash';
 import { RowPressable } from '@/ui/RowPressable';
 import { Text } from '@/ui/Text';
 import { getSignTone } from '@/ui/theme';
-import { TYPOGRAPHY } from '@/ui/tokens';
 import { describePnlConflict } from '../describePnlConflict';
 import { rowStyles } from './rowStyles';
+
+/** At this scale, −$123,456,789.01 still fits on one line of a 320 pt screen. */
+const MAX_PNL_FONT_SCALE = 1.8;
 
 /** The fields are separate props, so that `memo` compares their values and not an object's identity. */
 interface PositionRowProps extends Position {
@@ -42,34 +44,39 @@ export const PositionRow = memo(function PositionRow({
       onPress={() => router.navigate(getPositionHref(positionKey))}
       style={rowStyles.row}
     >
-      <View style={rowStyles.startColumn}>
-        <Text variant="heading">{position.symbol}</Text>
-        <Text variant="caption" tone="secondary" isTabular>
-          {`${size} · avg\u00A0${averagePrice}`}
+      <View style={rowStyles.titleLine}>
+        <Text variant="heading" style={rowStyles.symbol}>
+          {position.symbol}
         </Text>
-      </View>
-      <View style={styles.figures}>
-        <View style={rowStyles.endColumn}>
-          <Text weight="medium" isTabular style={styles.lastPrice}>
-            {lastPrice}
-          </Text>
+        <Text weight="medium" isTabular>
           <Text variant="caption" tone="secondary">
-            last
+            {'last '}
           </Text>
-        </View>
-        <View style={[rowStyles.endColumn, styles.pnlColumn]}>
+          {lastPrice}
+        </Text>
+        <View style={styles.pnlColumn}>
           <ChangeFlash value={position.unrealizedPnl} itemKey={positionKey}>
-            <Text variant="heading" tone={getSignTone(position.unrealizedPnl)} isTabular>
+            <Text
+              variant="heading"
+              tone={getSignTone(position.unrealizedPnl)}
+              isTabular
+              maxFontSizeMultiplier={MAX_PNL_FONT_SCALE}
+            >
               {pnl}
             </Text>
           </ChangeFlash>
-          <Text variant="caption" tone={getSignTone(pnlPercent)} isTabular>
-            {percent}
-          </Text>
         </View>
       </View>
+      <View style={rowStyles.detailLine}>
+        <Text variant="caption" tone="secondary" isTabular style={rowStyles.details}>
+          {`${size} · avg\u00A0${averagePrice}`}
+        </Text>
+        <Text variant="caption" tone={getSignTone(pnlPercent)} isTabular>
+          {percent}
+        </Text>
+      </View>
       {note !== null && (
-        <Text variant="label" tone="warning" style={styles.note}>
+        <Text variant="label" tone="warning">
           {note}
         </Text>
       )}
@@ -78,15 +85,6 @@ export const PositionRow = memo(function PositionRow({
 });
 
 const styles = StyleSheet.create({
-  figures: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: 10,
-  },
-  lastPrice: { lineHeight: TYPOGRAPHY.heading.lineHeight },
   // Aligns the last prices of rows whose P/L is under 10,000.
-  pnlColumn: { minWidth: 96 },
-  note: { width: '100%' },
+  pnlColumn: { minWidth: 96, alignItems: 'flex-end' },
 });

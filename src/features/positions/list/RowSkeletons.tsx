@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Divider } from '@/ui/Divider';
+import { layoutStyles } from '@/ui/layoutStyles';
 import { TextSkeleton } from '@/ui/Skeleton';
 import { rowStyles } from './rowStyles';
 
@@ -13,12 +14,12 @@ export function RowSkeletons(): ReactElement {
         <Fragment key={index}>
           {index > 0 && <Divider />}
           <View style={rowStyles.row}>
-            <View style={rowStyles.startColumn}>
+            <View style={[rowStyles.titleLine, layoutStyles.spreadRow]}>
               <TextSkeleton variant="heading" width={56} />
-              <TextSkeleton variant="caption" width={140} />
-            </View>
-            <View style={rowStyles.endColumn}>
               <TextSkeleton variant="heading" width={80} />
+            </View>
+            <View style={layoutStyles.spreadRow}>
+              <TextSkeleton variant="caption" width={140} />
               <TextSkeleton variant="caption" width={48} />
             </View>
           </View>

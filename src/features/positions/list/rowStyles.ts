@@ -1,16 +1,19 @@
 import { StyleSheet } from 'react-native';
 
-/** Shared by a position row and its skeleton, so that both have the same height. */
+// A figure is never truncated: one that does not fit moves to a line of its own.
+const WRAPPING_LINE = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  justifyContent: 'flex-end',
+  columnGap: 10,
+} as const;
+
+/** Shared by position rows, order rows and their skeleton, so that all have the same height. */
 export const rowStyles = StyleSheet.create({
-  // A figure is never truncated: columns that do not fit move to a line of their own.
-  row: {
-    paddingVertical: 14,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: 12,
-    rowGap: 6,
-  },
-  startColumn: { flexGrow: 1, flexBasis: '34%', gap: 2 },
-  endColumn: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
+  row: { paddingVertical: 13, gap: 2 },
+  // The minimum height is that of an order's status chip.
+  titleLine: { ...WRAPPING_LINE, minHeight: 24, alignItems: 'center', alignContent: 'center' },
+  symbol: { flexGrow: 1, maxWidth: '100%' },
+  detailLine: WRAPPING_LINE,
+  details: { flexGrow: 1, flexBasis: '55%' },
 });
