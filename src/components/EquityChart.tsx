@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { formatDate } from '@/format/time';
 import type { EquityPoint } from '@/model/performance';
+import { Card } from '@/ui/Card';
 import { ChartFrame } from '@/ui/charts/ChartFrame';
 import { getValueRange } from '@/ui/charts/chartGeometry';
 import { LineChart } from '@/ui/charts/LineChart';
@@ -26,9 +27,9 @@ export function EquityChart({ points, scrubStore, style }: EquityChartProps): Re
   const last = points[points.length - 1];
   if (!first || !last) {
     return (
-      <View style={[style, styles.empty]}>
+      <Card style={[style, styles.empty]}>
         <Text tone="secondary">No equity history yet</Text>
-      </View>
+      </Card>
     );
   }
 

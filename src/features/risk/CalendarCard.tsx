@@ -125,7 +125,8 @@ export function CalendarCard({ days }: { days: readonly DailyPnl[] }): ReactElem
 const styles = StyleSheet.create({
   // The negative margin aligns the last chevron, not its touch target, with the card's content.
   header: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -12 },
-  grid: { gap: 4 },
-  week: { flexDirection: 'row', gap: 4 },
+  // Seven amounts in a row need part of the card's padding.
+  grid: { gap: 3, marginHorizontal: -6, marginBottom: -6 },
+  week: { flexDirection: 'row', gap: 3 },
   weekday: { flex: 1, textAlign: 'center', paddingBottom: 2 },
 });

@@ -9,9 +9,8 @@ import { Text } from '@/ui/Text';
 import { applyOpacity, getSignTone, MutedContext, useColors, useToneColor } from '@/ui/theme';
 
 const EMPTY_CELL_OPACITY = 0.35;
-const MIN_TINT_OPACITY = 0.1;
-/** The primary text color keeps a contrast of 4.5:1 on this tint, in both themes. */
-const MAX_TINT_OPACITY = 0.45;
+/** The primary text color keeps a contrast of 4.5:1 on the strongest tint, in both themes. */
+const TINT_PERCENT = { min: 10, max: 45 };
 
 function useCellColor(pnl: number | null, maxMagnitude: number): string {
   const colors = useColors();
@@ -19,8 +18,9 @@ function useCellColor(pnl: number | null, maxMagnitude: number): string {
   const color = useToneColor(getSignTone(pnl));
   if (pnl === null) return applyOpacity(colors.surfaceRaised, EMPTY_CELL_OPACITY);
   if (isMuted || getRoundedSign(pnl) === 0) return colors.surfaceRaised;
-  const ratio = Math.abs(pnl) / maxMagnitude;
-  return applyOpacity(color, MIN_TINT_OPACITY + ratio * (MAX_TINT_OPACITY - MIN_TINT_OPACITY));
+  const { min, max } = TINT_PERCENT;
+  const tintPercent = Math.round(min + ((max - min) * Math.abs(pnl)) / maxMagnitude);
+  return applyOpacity(color, tintPercent / 100);
 }
 
 interface CalendarCellProps {

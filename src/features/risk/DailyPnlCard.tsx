@@ -12,6 +12,7 @@ import { MAX_BAR_COUNT } from '@/ui/charts/barChartLayout';
 import { ChartFrame } from '@/ui/charts/ChartFrame';
 import { getValueRange } from '@/ui/charts/chartGeometry';
 import { useScrubStore, type ScrubStore } from '@/ui/charts/scrubStore';
+import { FittedFigure } from '@/ui/FittedFigure';
 import { layoutStyles } from '@/ui/layoutStyles';
 import { Text } from '@/ui/Text';
 import { getSignTone } from '@/ui/theme';
@@ -31,12 +32,15 @@ function DailyPnlHeadline({ days, scrubStore }: DailyPnlProps): ReactElement {
   const day = scrubIndex === null ? undefined : days[scrubIndex];
   const pnl = day ? day.pnl : getNetPnl(days);
   return (
-    <View accessible style={styles.headline}>
-      <Text variant="caption" tone="secondary">
+    <View accessible style={layoutStyles.fill}>
+      <FittedFigure
+        text={formatAmount(pnl, { isSigned: true })}
+        variant="heading"
+        tone={getSignTone(pnl)}
+        style={styles.headlineText}
+      />
+      <Text variant="caption" tone="secondary" style={styles.headlineText}>
         {day ? formatTradingDate(day.date, today) : 'Total'}
-      </Text>
-      <Text weight="semibold" tone={getSignTone(pnl)} isTabular>
-        {formatAmount(pnl, { isSigned: true })}
       </Text>
     </View>
   );
@@ -78,7 +82,7 @@ export function DailyPnlCard({ days }: { days: readonly DailyPnl[] }): ReactElem
   const scrubStore = useScrubStore();
   return (
     <Card style={styles.card}>
-      <View style={layoutStyles.spreadRow}>
+      <View style={styles.header}>
         <Text role="heading" variant="heading">
           Daily P/L
         </Text>
@@ -90,14 +94,9 @@ export function DailyPnlCard({ days }: { days: readonly DailyPnl[] }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8 },
-  headline: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: 8,
-  },
+  card: { gap: 4 },
+  header: { flexDirection: 'row', gap: 12 },
+  headlineText: { textAlign: 'right' },
   chartWithAxis: { gap: 6 },
   chart: { height: 148 },
 });

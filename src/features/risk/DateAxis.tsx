@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layoutStyles } from '@/ui/layoutStyles';
 import { Text } from '@/ui/Text';
+
+// The three texts share one line, which limits their size.
+const TEXT_PROPS = { variant: 'label', tone: 'secondary', maxFontSizeMultiplier: 1.3 } as const;
 
 interface DateAxisProps {
   firstDate?: string;
@@ -12,12 +15,16 @@ interface DateAxisProps {
 /** The line below a chart: its first and last date, and what lies between them. */
 export function DateAxis({ firstDate, caption, lastDate }: DateAxisProps): ReactElement {
   return (
-    <View accessible style={layoutStyles.spreadRow}>
-      {[firstDate, caption, lastDate].map((text, index) => (
-        <Text key={index} variant="label" tone="secondary">
-          {text}
-        </Text>
-      ))}
+    <View accessible style={layoutStyles.row}>
+      <Text {...TEXT_PROPS}>{firstDate}</Text>
+      <Text {...TEXT_PROPS} style={styles.caption}>
+        {caption}
+      </Text>
+      <Text {...TEXT_PROPS}>{lastDate}</Text>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  caption: { flex: 1, textAlign: 'center' },
+});

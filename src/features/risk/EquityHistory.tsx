@@ -16,10 +16,12 @@ interface EquityHistoryProps {
 }
 
 /** The range is labeled from the response, because an engine can ignore the requested one. */
-export function EquityHistory({ stats, scrubStore }: EquityHistoryProps): ReactElement {
+export function EquityHistory({ stats, scrubStore }: EquityHistoryProps): ReactElement | null {
   const today = useToday();
   const first = stats.equityCurve.at(0);
   const last = stats.equityCurve.at(-1);
+  // "Not enough trades" already explains a range without any data.
+  if (!first && stats.trades === 0) return null;
   return (
     <View style={styles.history}>
       <EquityChart points={stats.equityCurve} scrubStore={scrubStore} style={styles.chart} />

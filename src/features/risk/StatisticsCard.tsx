@@ -7,11 +7,11 @@ import { MIN_SAMPLE_TRADE_COUNT } from '@/model/performanceSummary';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { Stat } from '@/ui/Stat';
+import { StatGrid } from '@/ui/StatGrid';
 import { Text } from '@/ui/Text';
 import type { Action } from '@/ui/TextButton';
 import { useIsTextLarge } from '@/ui/useIsTextLarge';
 import { describeStatistics, STATISTIC_LABELS } from './describeStatistics';
-import { StatGrid } from './StatGrid';
 
 const MIN_THREE_COLUMN_WIDTH = 360;
 const MAX_THREE_COLUMN_VALUE_LENGTH = 11;

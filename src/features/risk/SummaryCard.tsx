@@ -6,11 +6,11 @@ import type { PerformanceStats } from '@/model/performance';
 import { getExtremeDays, getMaxDrawdown, getNetPnl } from '@/model/performanceSummary';
 import { Card } from '@/ui/Card';
 import { Stat } from '@/ui/Stat';
+import { StatGrid } from '@/ui/StatGrid';
 import { Text } from '@/ui/Text';
 import { getSignTone } from '@/ui/theme';
 import { useToday } from '@/ui/useClockValue';
 import { useIsTextLarge } from '@/ui/useIsTextLarge';
-import { StatGrid } from './StatGrid';
 import { TradeSplit } from './TradeSplit';
 
 interface PnlStatProps {

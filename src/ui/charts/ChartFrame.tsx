@@ -7,7 +7,7 @@ import type { ScrubStore } from './scrubStore';
 export const LazyEChartsCanvas = lazy(() => import('./EChartsCanvas'));
 
 export interface ChartProps extends Size {
-  /** At least one value. Points are equally spaced, so days without trading leave no gap. */
+  /** Points are equally spaced, so days without trading leave no gap. */
   values: readonly number[];
   scrubStore: ScrubStore;
   formatValue: (value: number) => string;

@@ -1,32 +1,33 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '../Text';
+import type { ChartProps } from './ChartFrame';
+import { getValueRange, type ChartGeometry } from './chartGeometry';
 
 /** About half the width of a label, which centers it over its point. */
 const OFFSET_X = 36;
-const OFFSET_Y = { High: -22, Low: 5 };
+const OFFSET_Y = { High: -23, Low: 8 };
 
 interface ExtremeLabelProps {
   kind: 'High' | 'Low';
-  value: string;
-  x: number;
-  y: number;
-  chartWidth: number;
+  chart: ChartProps;
+  geometry: ChartGeometry;
   /** The smallest distance from the left and right edges of the chart. */
   minInset?: number;
 }
 
-/** Labels the highest or the lowest point of a chart, which is at (`x`, `y`). */
+/** Labels the highest or the lowest point of a chart. */
 export function ExtremeLabel({
   kind,
-  value,
-  x,
-  y,
-  chartWidth,
+  chart,
+  geometry,
   minInset = 0,
 }: ExtremeLabelProps): ReactElement {
-  const isOnLeft = x < chartWidth / 2;
-  const inset = Math.max((isOnLeft ? x : chartWidth - x) - OFFSET_X, minInset);
+  const { min, max } = getValueRange(chart.values);
+  const value = kind === 'High' ? max : min;
+  const { x, y } = geometry.getPosition(chart.values.indexOf(value));
+  const isOnLeft = x < chart.width / 2;
+  const inset = Math.max((isOnLeft ? x : chart.width - x) - OFFSET_X, minInset);
   const top = y + OFFSET_Y[kind];
   return (
     // The chart's summary has these values too, so the labels can keep a size that fits.
@@ -37,7 +38,7 @@ export function ExtremeLabel({
       maxFontSizeMultiplier={1.2}
       style={[styles.label, isOnLeft ? { top, left: inset } : { top, right: inset }]}
     >
-      {kind} {value}
+      {kind} {chart.formatValue(value)}
     </Text>
   );
 }

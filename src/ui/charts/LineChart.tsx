@@ -9,34 +9,33 @@ import { createLineGeometry, createLineOption } from './lineChartLayout';
 import { Scrubber } from './Scrubber';
 
 /** A scrubbable line over a dashed baseline at its first value. Render it inside a `ChartFrame`. */
-export function LineChart({
-  values,
-  tone,
-  scrubStore,
-  formatValue,
-  width,
-  height,
-}: ChartProps & { tone: Tone }): ReactElement {
+export function LineChart(chart: ChartProps & { tone: Tone }): ReactElement {
+  const { values, tone, scrubStore, width, height } = chart;
   const color = useToneColor(tone);
   const option = createLineOption(values, color, useColors().textSecondary);
   const geometry = createLineGeometry(values, { width, height });
   const { min, max } = getValueRange(values);
-  const renderLabel = (kind: 'High' | 'Low', value: number): ReactElement => (
-    <ExtremeLabel
-      {...geometry.getPosition(values.indexOf(value))}
-      kind={kind}
-      value={formatValue(value)}
-      chartWidth={width}
-      minInset={SPACING.screenMargin}
-    />
-  );
 
   return (
     <>
       <LazyEChartsCanvas option={option} width={width} height={height} />
       <ChartDot {...geometry.getPosition(values.length - 1)} color={color} />
-      {min < max && renderLabel('High', max)}
-      {min < max && renderLabel('Low', min)}
+      {min < max && (
+        <ExtremeLabel
+          kind="High"
+          chart={chart}
+          geometry={geometry}
+          minInset={SPACING.screenMargin}
+        />
+      )}
+      {min < max && (
+        <ExtremeLabel
+          kind="Low"
+          chart={chart}
+          geometry={geometry}
+          minInset={SPACING.screenMargin}
+        />
+      )}
       <Scrubber
         geometry={geometry}
         scrubStore={scrubStore}

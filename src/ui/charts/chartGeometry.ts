@@ -1,5 +1,5 @@
 /** Leaves room for the high and low labels. */
-export const VERTICAL_PADDING = { top: 24, bottom: 20 };
+export const VERTICAL_PADDING = { top: 24, bottom: 22 };
 
 export interface Size {
   width: number;

@@ -39,6 +39,8 @@ export function createLineOption(
   baselineColor: string,
 ): EChartsCoreOption {
   const maxIndex = Math.max(values.length - 1, 1);
+  const baseline = [0, maxIndex].map((index) => [index, values[0]]);
+  const vertices = sampleIndexes(values, MAX_VERTEX_COUNT).map((index) => [index, values[index]]);
   const seriesDefaults = { type: 'line', symbol: 'none', silent: true, clip: false };
   const colorStops = [
     { offset: 0, color: applyOpacity(color, 0.24) },
@@ -52,12 +54,13 @@ export function createLineOption(
     series: [
       {
         ...seriesDefaults,
-        data: [0, maxIndex].map((index) => [index, values[0]]),
+        data: baseline,
         lineStyle: { color: applyOpacity(baselineColor, 0.6), width: 1, type: [2, 4] },
       },
       {
         ...seriesDefaults,
-        data: sampleIndexes(values, MAX_VERTEX_COUNT).map((index) => [index, values[index]]),
+        // A single vertex would draw nothing.
+        data: vertices.length === 1 ? baseline : vertices,
         lineStyle: { color, width: 2, join: 'round', cap: 'round' },
         areaStyle: {
           origin: 'start',
