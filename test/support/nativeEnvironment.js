@@ -11,6 +11,7 @@ async function loadCanvasKit() {
 }
 
 const canvasKitPromise = loadCanvasKit();
+const initialTimeZone = process.env.TZ;
 
 /** jest-expo's native environment, with CanvasKit so that charts are drawn by real Skia. */
 module.exports = class extends NativeEnvironment {
@@ -20,5 +21,15 @@ module.exports = class extends NativeEnvironment {
     this.global.Float32Array = Float32Array;
     // React Native defines `self`. Without it, zrender assumes that it runs on a server.
     this.global.self = this.global;
+    // A test cannot set TZ itself, because Jest gives it a copy of `process.env`.
+    this.global.setTimeZone = (name) => {
+      process.env.TZ = name;
+    };
+  }
+
+  async teardown() {
+    if (initialTimeZone === undefined) delete process.env.TZ;
+    else process.env.TZ = initialTimeZone;
+    await super.teardown();
   }
 };
