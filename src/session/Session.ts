@@ -26,7 +26,7 @@ interface DemoSession extends BaseSession {
   kind: 'demo';
 }
 
-export interface ConnectedSession extends BaseSession, StoredConnection {
+interface ConnectedSession extends BaseSession, StoredConnection {
   kind: 'connected';
   target: HttpTarget;
 }
