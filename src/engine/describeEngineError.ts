@@ -17,7 +17,7 @@ export function describeEngineError({ kind, details }: EngineError): ErrorDescri
     case 'unreachable':
       return {
         title: 'Engine unreachable',
-        detail: 'Check that the engine is running and that this phone can reach it.',
+        detail: 'Check that the engine is running and that this device can reach it.',
         remedy: 'retry',
       };
     case 'timeout':

@@ -6,5 +6,7 @@ export function formatEnumValue(value: string): string {
 
 /** Bounds engine text before layout: `numberOfLines` still measures the whole string. */
 export function truncateText(text: string, maxLength: number): string {
-  return text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
+  if (text.length <= maxLength) return text;
+  // A cut inside a surrogate pair would leave half of a character.
+  return `${text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '')}…`;
 }

@@ -72,3 +72,8 @@ export function formatDuration(durationMs: number): string {
   const hours = Math.floor(minutes / 60);
   return hours < 48 ? `${hours} h` : `${Math.floor(hours / 24)} d`;
 }
+
+/** "84 ms" or "2.4 s" */
+export function formatLatency(latencyMs: number): string {
+  return latencyMs < 1000 ? `${latencyMs} ms` : `${(latencyMs / 1000).toFixed(1)} s`;
+}

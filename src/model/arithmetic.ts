@@ -5,3 +5,7 @@ export function sumValues(values: readonly number[]): number {
 export function roundToCents(amount: number): number {
   return Math.round(amount * 100) / 100;
 }
+
+export function getMagnitude(value: number | null): number | null {
+  return value === null ? null : Math.abs(value);
+}

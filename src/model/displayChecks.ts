@@ -50,24 +50,41 @@ function checkPercent(
     : { value: expectedPercent, conflictingValue: engineValue };
 }
 
-/** Returns `engineValue`, multiplied by 100 only if `amount / base` shows that it is a fraction. */
-function scaleToPercent(engineValue: number | null, amount: number, base: number): number | null {
+/** Compares `engineValue`, a percent or a fraction, with `amount / base`. */
+function checkRatio(engineValue: number | null, amount: number, base: number): CheckedFigure {
   const expectedPercent = divideOrNull(amount * 100, base);
-  if (engineValue === null || expectedPercent === null) return engineValue;
-  const { value, conflictingValue } = checkPercent(engineValue, expectedPercent, {
+  if (engineValue === null || expectedPercent === null) return acceptFigure(engineValue);
+  return checkPercent(engineValue, expectedPercent, {
     minDecimals: 0,
     inputError: Math.abs(expectedPercent) * BASE_TOLERANCE_RATIO,
   });
+}
+
+/** The engine's value even in a conflict, multiplied by 100 only if it proved to be a fraction. */
+function getEnginePercent({ value, conflictingValue }: CheckedFigure): number | null {
   return conflictingValue ?? value;
 }
 
-export function getDailyPnlPercent({ dailyPnlPct, dailyPnl, equity }: Account): number | null {
-  return scaleToPercent(dailyPnlPct, dailyPnl, equity - dailyPnl);
+export function checkDailyPnlPercent({ dailyPnlPct, dailyPnl, equity }: Account): CheckedFigure {
+  return checkRatio(dailyPnlPct, dailyPnl, equity - dailyPnl);
+}
+
+export function getDailyPnlPercent(account: Account): number | null {
+  return getEnginePercent(checkDailyPnlPercent(account));
+}
+
+export function checkExposurePercent(risk: RiskSnapshot, equity: number): CheckedFigure {
+  return checkRatio(risk.exposurePct, risk.exposure, equity);
 }
 
 /** Returns null without `equity`, because the unit of `exposurePct` is then unknown. */
 export function getExposurePercent(risk: RiskSnapshot, equity: number | undefined): number | null {
-  return equity === undefined ? null : scaleToPercent(risk.exposurePct, risk.exposure, equity);
+  return equity === undefined ? null : getEnginePercent(checkExposurePercent(risk, equity));
+}
+
+/** A price under 1 is quoted to at least four decimals. */
+function getPriceRoundingError(price: number): number {
+  return getRoundingError(price, Math.abs(price) < 1 ? 4 : 2);
 }
 
 export function checkUnrealizedPnlPercent(position: Position): CheckedFigure {
@@ -78,11 +95,12 @@ export function checkUnrealizedPnlPercent(position: Position): CheckedFigure {
   if (avgPrice === null || lastPrice === null) {
     if (marketValue === null || unrealizedPnl === null) return UNKNOWN_FIGURE;
     const costBasis = marketValue - direction * unrealizedPnl;
-    return acceptFigure(scaleToPercent(unrealizedPnlPct, unrealizedPnl, costBasis));
+    return acceptFigure(getEnginePercent(checkRatio(unrealizedPnlPct, unrealizedPnl, costBasis)));
   }
 
   const priceError =
-    getRoundingError(lastPrice, 2) + getRoundingError(avgPrice, 2) * Math.abs(lastPrice / avgPrice);
+    getPriceRoundingError(lastPrice) +
+    getPriceRoundingError(avgPrice) * Math.abs(lastPrice / avgPrice);
   return checkPercent(unrealizedPnlPct, (direction * (lastPrice - avgPrice) * 100) / avgPrice, {
     minDecimals: 1,
     inputError: Math.abs((priceError * 100) / avgPrice),
@@ -137,11 +155,15 @@ export function checkExpectancy(stats: PerformanceStats): CheckedFigure {
   // The published formula counts a break-even trade as an average loser; the mean counts it as 0.
   const expected = (wins * averages.winner + (trades - wins) * averages.loser) / trades;
   const mean = (wins * averages.winner + losses * averages.loser) / trades;
+  // An engine can also apply the formula to its rounded win rate.
+  const winRate = (checkWinRate(stats).value ?? (wins * 100) / trades) / 100;
+  const roundedExpected = winRate * averages.winner + (1 - winRate) * averages.loser;
   const tolerance =
     getRoundingError(expectancy, 0) +
     getRoundingError(averages.winner, 2) +
     getRoundingError(averages.loser, 2);
-  return [expected, mean].some((candidate) => Math.abs(expectancy - candidate) <= tolerance)
+  const candidates = [expected, mean, roundedExpected];
+  return candidates.some((candidate) => Math.abs(expectancy - candidate) <= tolerance)
     ? acceptFigure(expectancy)
     : { value: expected, conflictingValue: expectancy };
 }

@@ -8,7 +8,13 @@ import { parseTimestamp, parseTradingDate } from './timestamps';
 
 const DECIMAL_PATTERN = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
 const NON_FINITE_PATTERN = /^[+-]?(?:nan|inf|infinity)$/i;
-const GO_ZERO_TIME = '0001-01-01T00:00:00Z';
+/** Interactive Brokers encodes "unset" as the largest long, decimal or double. */
+const MIN_SENTINEL_MAGNITUDE = 2 ** 63;
+/** Go's zero time, the Unix epoch and pandas' missing time all mean "never". */
+const UNSET_TIME_PATTERN = /^(?:(?:0001|1970)-01-01[T ]00:00:00|NaT$)/;
+/** The class in Python's `OrderSide.BUY`, also after `.lower()`. */
+const ENUM_CLASS_PATTERN =
+  /^(?:[A-Z]\w*|\w*(?:action|category|key|level|mode|result|side|state|status|type))\.(?=[A-Za-z])/;
 
 export function normalizeNumber(value: unknown): unknown {
   if (typeof value === 'string') {
@@ -16,8 +22,7 @@ export function normalizeNumber(value: unknown): unknown {
     if (DECIMAL_PATTERN.test(text)) return normalizeNumber(Number(text));
     return NON_FINITE_PATTERN.test(text) ? null : value;
   }
-  // Interactive Brokers encodes "unset" as the largest double.
-  if (typeof value === 'number') return Math.abs(value) < Number.MAX_VALUE ? value : null;
+  if (typeof value === 'number') return Math.abs(value) < MIN_SENTINEL_MAGNITUDE ? value : null;
   return value;
 }
 
@@ -54,12 +59,19 @@ export const timestampSchema = z.preprocess(
   z.number('a date and time'),
 );
 
+function isUnsetTime(value: unknown): boolean {
+  const epoch = normalizeNumber(value);
+  return (
+    epoch === null || epoch === 0 || (typeof value === 'string' && UNSET_TIME_PATTERN.test(value))
+  );
+}
+
 export const optionalTimestampSchema = z
-  .preprocess((value) => (value === GO_ZERO_TIME ? null : value), timestampSchema.nullable())
+  .preprocess((value) => (isUnsetTime(value) ? null : value), timestampSchema.nullable())
   .default(null);
 
 /** Outputs YYYY-MM-DD. */
-export const tradingDateSchema = z.preprocess(parseTradingDate, z.string('a date'));
+export const tradingDateSchema = z.preprocess(parseTradingDate, z.string('a date as YYYY-MM-DD'));
 
 export function createArraySchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
   // Go encodes an empty slice as null.
@@ -68,24 +80,28 @@ export function createArraySchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<
 
 type EnumAliases = Readonly<Record<string, string>>;
 
+function getEnumLookupKey(name: string): string {
+  return name.replace(/[\s_/-]/g, '').toLowerCase();
+}
+
+function toSnakeCase(name: string): string {
+  return name
+    .replace(/([a-z])([A-Z])/g, '$1_$2')
+    .replace(/[\s-]+/g, '_')
+    .toLowerCase();
+}
+
 /** Maps `OrderStatus.PARTIALLY_FILLED`, `PartiallyFilled` and `partially-filled` to one value. */
 function createEnumNormalizer(
   values: readonly string[],
   aliases: EnumAliases,
 ): (value: unknown) => unknown {
-  const valuesByName = new Map([
-    ...values.map((value) => [value.toLowerCase(), value] as const),
-    ...Object.entries(aliases),
-  ]);
+  const entries = [...values.map((value) => [value, value] as const), ...Object.entries(aliases)];
+  const valuesByKey = new Map(entries.map(([name, value]) => [getEnumLookupKey(name), value]));
   return (value) => {
     if (typeof value !== 'string' || values.includes(value)) return value;
-    const name = value
-      .trim()
-      .replace(/^[A-Za-z]\w*\./, '')
-      .replace(/([a-z])([A-Z])/g, '$1_$2')
-      .replace(/[\s-]+/g, '_')
-      .toLowerCase();
-    return valuesByName.get(name) ?? name;
+    const name = value.trim().replace(ENUM_CLASS_PATTERN, '');
+    return valuesByKey.get(getEnumLookupKey(name)) ?? toSnakeCase(name);
   };
 }
 

@@ -11,17 +11,19 @@ import {
 } from './fields';
 import { getValueAtPath } from './validation';
 
-const equityPointSchema = z.object({ t: timestampSchema, equity: amountSchema });
-const dailyPnlSchema = z.object({ date: tradingDateSchema, pnl: amountSchema });
+export const equityPointSchema = z.object({ t: timestampSchema, equity: amountSchema });
+export const dailyPnlSchema = z.object({ date: tradingDateSchema, pnl: amountSchema });
 
-/** A list that omits each point that is null, or whose `valueField` is null. */
+/** A list that omits each point that is null, or in which one of `fields` is null. */
 function createSeriesSchema<Point>(
   pointSchema: z.ZodType<Point>,
-  valueField: keyof Point,
+  fields: readonly (keyof Point)[],
   comparePoints: (first: Point, second: Point) => number,
 ): z.ZodType<Point[]> {
+  const hasNullField = (point: unknown): boolean =>
+    fields.some((field) => normalizeNumber(getValueAtPath(point, [field])) === null);
   const nullablePointSchema = z.preprocess(
-    (point) => (normalizeNumber(getValueAtPath(point, [valueField])) === null ? null : point),
+    (point) => (hasNullField(point) ? null : point),
     pointSchema.nullable(),
   );
   // Filtering after validation keeps the indexes in error paths equal to those in the response.
@@ -42,8 +44,10 @@ export const performanceSchema = z
     avgWinner: nullableAmountSchema,
     // Many engines send the average loss as a magnitude.
     avgLoser: nullableAmountSchema.overwrite((value) => (value ? -Math.abs(value) : value)),
-    equityCurve: createSeriesSchema(equityPointSchema, 'equity', (a, b) => a.t - b.t),
-    dailyPnl: createSeriesSchema(dailyPnlSchema, 'pnl', (a, b) => (a.date < b.date ? -1 : 1)),
+    equityCurve: createSeriesSchema(equityPointSchema, ['t', 'equity'], (a, b) => a.t - b.t),
+    dailyPnl: createSeriesSchema(dailyPnlSchema, ['date', 'pnl'], (a, b) =>
+      a.date < b.date ? -1 : 1,
+    ),
   })
   .refine(({ trades, wins, losses }) => wins + losses <= trades, {
     path: ['trades'],

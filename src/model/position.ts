@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { getMagnitude } from './arithmetic';
 import { amountSchema, createEnumSchema, nameSchema, nullableAmountSchema } from './fields';
 
 export const positionSchema = z
@@ -17,10 +18,10 @@ export const positionSchema = z
     error: 'a positive quantity on a long position',
   })
   // Brokers send a short's `qty` and `marketValue` as negative numbers.
-  .overwrite((position) => ({
-    ...position,
-    qty: Math.abs(position.qty),
-    marketValue: position.marketValue === null ? null : Math.abs(position.marketValue),
-  }));
+  .overwrite((position) => {
+    if (position.side === 'long') return position;
+    const { qty, marketValue } = position;
+    return { ...position, qty: Math.abs(qty), marketValue: getMagnitude(marketValue) };
+  });
 
 export type Position = z.output<typeof positionSchema>;

@@ -16,9 +16,9 @@ export const CHECK_KEYS = ['trend', 'vwap', 'rsi', 'macd', 'volume', 'htf'] as c
 
 const CONFIDENCE_RANGE = 'a number from 0 to 100';
 
-const checkSchema = z.object({
+export const checkSchema = z.object({
   key: createOpenEnumSchema(CHECK_KEYS),
-  result: createEnumSchema(['pass', 'fail', 'na'], { 'n/a': 'na', n_a: 'na' }),
+  result: createEnumSchema(['pass', 'fail', 'na']),
   value: createOptionalSchema(idSchema),
   note: createOptionalSchema(textSchema),
 });
@@ -27,7 +27,9 @@ export const signalSchema = z.object({
   id: idSchema,
   symbol: nameSchema,
   action: createEnumSchema(SIGNAL_ACTIONS),
-  confidence: createNumberSchema(z.number(CONFIDENCE_RANGE).min(0).max(100)),
+  confidence: createNumberSchema(
+    z.number(CONFIDENCE_RANGE).min(0, CONFIDENCE_RANGE).max(100, CONFIDENCE_RANGE),
+  ),
   reason: textSchema,
   createdAt: timestampSchema,
   checks: createArraySchema(checkSchema),

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { truncateText } from '@/format/text';
 
 const MAX_RECEIVED_LENGTH = 60;
 
@@ -21,16 +22,27 @@ export function getValueAtPath(value: unknown, path: readonly PropertyKey[]): un
   );
 }
 
+export function formatPath(path: readonly PropertyKey[]): string {
+  return z.core.toDotPath(path);
+}
+
 export function describeValue(value: unknown): string {
   if (value === undefined) return 'nothing';
   if (Array.isArray(value)) return 'a list';
   if (typeof value === 'object' && value !== null) return 'an object';
-  const text = JSON.stringify(value);
-  return text.length > MAX_RECEIVED_LENGTH ? `${text.slice(0, MAX_RECEIVED_LENGTH)}…` : text;
+  return truncateText(JSON.stringify(value), MAX_RECEIVED_LENGTH);
 }
 
-export function describeProblem({ path, expected, received }: Problem): string {
-  return `${path || 'response'}: expected ${expected}, received ${received}`;
+export function getProblemLocation({ path }: Problem): string {
+  return path || 'response';
+}
+
+export function describeMismatch({ expected, received }: Problem): string {
+  return `expected ${expected}, received ${received}`;
+}
+
+export function describeProblem(problem: Problem): string {
+  return `${getProblemLocation(problem)}: ${describeMismatch(problem)}`;
 }
 
 const compiledSchemas = new WeakMap<z.ZodType, z.ZodType>();
@@ -53,7 +65,7 @@ export function validateValue<Value>(
   const result = getCompiledSchema(schema).safeParse(input, PARSE_CONTEXT);
   if (result.success) return { isValid: true, value: result.data };
   const problems = result.error.issues.map((issue) => ({
-    path: z.core.toDotPath([...basePath, ...issue.path]),
+    path: formatPath([...basePath, ...issue.path]),
     expected: issue.message,
     received: describeValue(getValueAtPath(input, issue.path)),
   }));

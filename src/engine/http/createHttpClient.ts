@@ -1,70 +1,40 @@
-import { accountSchema } from '@/model/account';
-import { controlResponseSchema } from '@/model/control';
-import { validateList, validatePage } from '@/model/list';
-import { logEntrySchema } from '@/model/logEntry';
-import { orderSchema } from '@/model/order';
-import { performanceSchema } from '@/model/performance';
-import { positionSchema } from '@/model/position';
-import { riskSchema } from '@/model/risk';
-import { signalSchema } from '@/model/signal';
-import { statusSchema } from '@/model/status';
-import { validateValue, type ValidationResult } from '@/model/validation';
+import { parseResponse, type EndpointModels, type ReadEndpoint } from '../endpoints';
 import type { EngineClient } from '../EngineClient';
-import { EngineError } from '../EngineError';
 import { CONTROL_TIMEOUT_MS, READ_TIMEOUT_MS } from '../limits';
+import { findEngineMessage } from './httpErrors';
+import { redactSecrets } from './redactSecrets';
 import { sendRequest, type HttpRequest, type HttpTarget } from './sendRequest';
 
-function getValidValue<Value>(result: ValidationResult<Value>): Value {
-  if (!result.isValid) throw new EngineError('malformed', { problems: result.problems });
-  return result.value;
-}
-
 export function createHttpClient(target: HttpTarget): EngineClient {
-  async function getJson(
-    path: string,
+  async function getModel<Endpoint extends ReadEndpoint>(
+    endpoint: Endpoint,
     abortSignal?: AbortSignal,
     query?: HttpRequest['query'],
-  ): Promise<unknown> {
-    const request = { path, query, abortSignal, timeoutMs: READ_TIMEOUT_MS };
-    return (await sendRequest(target, request)).json;
+  ): Promise<EndpointModels[Endpoint]> {
+    const request = { path: `/${endpoint}`, query, abortSignal, timeoutMs: READ_TIMEOUT_MS };
+    const { json } = await sendRequest(target, request);
+    return parseResponse(endpoint, json);
   }
 
   return {
-    async getStatus(abortSignal) {
-      return getValidValue(validateValue(statusSchema, await getJson('/status', abortSignal)));
-    },
-    async getAccount(abortSignal) {
-      return getValidValue(validateValue(accountSchema, await getJson('/account', abortSignal)));
-    },
-    async getPositions(abortSignal) {
-      return getValidValue(validateList(positionSchema, await getJson('/positions', abortSignal)));
-    },
-    async getOrders(status, abortSignal) {
-      const json = await getJson('/orders', abortSignal, { status });
-      return getValidValue(validateList(orderSchema, json));
-    },
-    async getSignals(request, abortSignal) {
-      const json = await getJson('/signals', abortSignal, { ...request });
-      return getValidValue(validatePage(signalSchema, json));
-    },
-    async getRisk(abortSignal) {
-      return getValidValue(validateValue(riskSchema, await getJson('/risk', abortSignal)));
-    },
-    async getPerformance(days, abortSignal) {
-      const json = await getJson('/performance', abortSignal, { days: String(days) });
-      return getValidValue(validateValue(performanceSchema, json));
-    },
-    async getLogs(request, abortSignal) {
-      const json = await getJson('/logs', abortSignal, { ...request });
-      return getValidValue(validatePage(logEntrySchema, json));
-    },
+    getStatus: (abortSignal) => getModel('status', abortSignal),
+    getAccount: (abortSignal) => getModel('account', abortSignal),
+    getPositions: (abortSignal) => getModel('positions', abortSignal),
+    getOrders: (status, abortSignal) => getModel('orders', abortSignal, { status }),
+    getSignals: (request, abortSignal) => getModel('signals', abortSignal, { ...request }),
+    getRisk: (abortSignal) => getModel('risk', abortSignal),
+    getPerformance: (days, abortSignal) =>
+      getModel('performance', abortSignal, { days: String(days) }),
+    getLogs: (request, abortSignal) => getModel('logs', abortSignal, { ...request }),
     async sendControl(action, requestId) {
       const { json } = await sendRequest(target, {
         path: `/control/${action}`,
         body: { requestId },
         timeoutMs: CONTROL_TIMEOUT_MS,
       });
-      return getValidValue(validateValue(controlResponseSchema, json));
+      const { status } = parseResponse('control', json);
+      const message = findEngineMessage(json);
+      return { status, message: message ? redactSecrets(message, target.credentials) : null };
     },
   };
 }

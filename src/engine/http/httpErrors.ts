@@ -1,10 +1,18 @@
+import { truncateText } from '@/format/text';
 import { parseTimestamp } from '@/model/timestamps';
 import { getValueAtPath } from '@/model/validation';
 import { EngineError, type EngineErrorKind } from '../EngineError';
 
 const MAX_MESSAGE_LENGTH = 300;
-// The last path is FastAPI's validation error.
-const MESSAGE_PATHS = [['message'], ['detail'], ['error'], ['detail', 0, 'msg']];
+const MESSAGE_PATHS = [
+  ['message'],
+  ['detail'],
+  ['error'],
+  ['detail', 'message'],
+  ['error', 'message'],
+  // FastAPI's validation error.
+  ['detail', 0, 'msg'],
+];
 
 function getErrorKind(httpStatus: number): EngineErrorKind {
   if (httpStatus === 401) return 'unauthorized';
@@ -16,17 +24,19 @@ function getErrorKind(httpStatus: number): EngineErrorKind {
   return httpStatus >= 400 ? 'clientError' : 'redirect';
 }
 
-/** `Retry-After` is a number of seconds or an HTTP date. */
-function parseRetryAfterMs(header: string | null): number | undefined {
+/** `Retry-After` is a number of seconds or an HTTP date on the server's clock. */
+function parseRetryAfterMs(headers: Headers): number | undefined {
+  const header = headers.get('Retry-After');
   if (header === null) return undefined;
   if (/^\d+(\.\d+)?$/.test(header)) return Number(header) * 1000;
   const retryTime = parseTimestamp(header);
-  return retryTime ? retryTime.epochMs - Date.now() : undefined;
+  const serverTime = parseTimestamp(headers.get('Date'))?.epochMs ?? Date.now();
+  return retryTime ? Math.max(retryTime.epochMs - serverTime, 0) : undefined;
 }
 
 export function findEngineMessage(body: unknown): string | undefined {
   return MESSAGE_PATHS.map((path) => getValueAtPath(body, path)).find(
-    (value) => typeof value === 'string',
+    (value): value is string => typeof value === 'string' && value !== '',
   );
 }
 
@@ -36,7 +46,7 @@ export function createHttpError(
 ): EngineError {
   return new EngineError(getErrorKind(status), {
     httpStatus: status,
-    engineMessage: engineMessage?.slice(0, MAX_MESSAGE_LENGTH),
-    retryAfterMs: status === 429 ? parseRetryAfterMs(headers.get('Retry-After')) : undefined,
+    engineMessage: engineMessage && truncateText(engineMessage, MAX_MESSAGE_LENGTH),
+    retryAfterMs: status === 429 ? parseRetryAfterMs(headers) : undefined,
   });
 }

@@ -33,13 +33,13 @@ export interface JsonResponse {
   headers: Headers;
 }
 
-function buildUrl(baseUrl: string, { path, query = {} }: HttpRequest): string {
+export function appendQuery(path: string, query: HttpRequest['query'] = {}): string {
   const parameters = new URLSearchParams();
   for (const [name, value] of Object.entries(query)) {
     if (value) parameters.set(name, value);
   }
   const search = parameters.toString();
-  return `${baseUrl}${path}${search ? `?${search}` : ''}`;
+  return search ? `${path}?${search}` : path;
 }
 
 function buildRequestInit({ token, extraHeaders }: Credentials, body?: object): RequestInit {
@@ -60,11 +60,19 @@ function buildRequestInit({ token, extraHeaders }: Credentials, body?: object): 
   };
 }
 
+function exceedsSizeLimit(text: string): boolean {
+  // A UTF-16 code unit is 1 to 3 bytes of UTF-8, so the length alone decides most cases.
+  if (text.length * 3 <= MAX_RESPONSE_BYTES) return false;
+  return (
+    text.length > MAX_RESPONSE_BYTES || new TextEncoder().encode(text).length > MAX_RESPONSE_BYTES
+  );
+}
+
 /** Returns null when the body exceeds the size limit. */
 async function readBodyText(response: FetchResponse): Promise<string | null> {
   if (Number(response.headers.get('Content-Length')) > MAX_RESPONSE_BYTES) return null;
   const text = await response.text();
-  return text.length > MAX_RESPONSE_BYTES ? null : text.trim();
+  return exceedsSizeLimit(text) ? null : text.trim();
 }
 
 async function readJson(response: FetchResponse, credentials: Credentials): Promise<JsonResponse> {
@@ -87,10 +95,10 @@ async function readJson(response: FetchResponse, credentials: Credentials): Prom
 
 /** Sends one request, and never retries. `timeoutMs` covers the response body too. */
 export async function sendRequest(target: HttpTarget, request: HttpRequest): Promise<JsonResponse> {
+  if (request.abortSignal?.aborted) throw new EngineError('unreachable');
   const { baseUrl, credentials, fetch } = target;
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  if (request.abortSignal?.aborted) abortRequest();
   request.abortSignal?.addEventListener('abort', abortRequest);
 
   // expo/fetch has no timeout, and rejects with the same error for an abort and a network failure.
@@ -101,7 +109,8 @@ export async function sendRequest(target: HttpTarget, request: HttpRequest): Pro
 
   try {
     const init = { ...buildRequestInit(credentials, request.body), signal: controller.signal };
-    const response = await Promise.race([fetch(buildUrl(baseUrl, request), init), timeout]);
+    const url = `${baseUrl}${appendQuery(request.path, request.query)}`;
+    const response = await Promise.race([fetch(url, init), timeout]);
     return await Promise.race([readJson(response, credentials), timeout]);
   } catch (error) {
     abortRequest();
