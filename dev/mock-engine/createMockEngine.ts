@@ -1,16 +1,11 @@
+import { READ_ENDPOINTS } from '@/engine/endpoints';
 import { parseJson } from '@/engine/http/parseJson';
 import { CONTROL_ACTIONS, type ControlResponse } from '@/model/control';
 import { getValueAtPath } from '@/model/validation';
 import { createFakeEngine, type FakeEngine } from '../fakes/createFakeEngine';
 import { injectFault, waitForDuration } from './injectFault';
 import { createResponse, type MockRequest, type MockResponse } from './messages';
-import {
-  DEFAULT_MOCK_OPTIONS,
-  ENDPOINTS,
-  MOCK_TOKEN,
-  type Endpoint,
-  type MockOptions,
-} from './options';
+import { DEFAULT_MOCK_OPTIONS, MOCK_TOKEN, type Endpoint, type MockOptions } from './options';
 import { readEndpoint } from './readEndpoint';
 
 type RequestHandler = (request: MockRequest) => MockResponse | Promise<MockResponse>;
@@ -35,6 +30,11 @@ export function isAuthorized(request: MockRequest): boolean {
   return request.headers.authorization === `Bearer ${MOCK_TOKEN}`;
 }
 
+function findEndpoint({ method, path }: MockRequest): Endpoint | undefined {
+  if (method === 'GET') return READ_ENDPOINTS.find((endpoint) => path === `/${endpoint}`);
+  return method === 'POST' && path.startsWith('/control/') ? 'control' : undefined;
+}
+
 export function createMockEngine(initialOptions: Partial<MockOptions> = {}): MockEngine {
   let options = { ...DEFAULT_MOCK_OPTIONS, ...initialOptions };
   const fakeEngine = createFakeEngine(() => options);
@@ -43,9 +43,9 @@ export function createMockEngine(initialOptions: Partial<MockOptions> = {}): Moc
   const controlResponses = new Map<string, Promise<ControlResponse>>();
   const notFoundResponse = createResponse({ message: 'No such endpoint.' }, { status: 404 });
 
-  async function executeControl({ method, path, body }: MockRequest): Promise<MockResponse> {
+  async function executeControl({ path, body }: MockRequest): Promise<MockResponse> {
     const action = CONTROL_ACTIONS.find((name) => path === `/control/${name}`);
-    if (!action || method !== 'POST') return notFoundResponse;
+    if (!action) return notFoundResponse;
     const requestId = getValueAtPath(parseJson(body), ['requestId']);
     if (typeof requestId !== 'string' || requestId === '') {
       return createResponse({ message: 'requestId must be a string.' }, { status: 400 });
@@ -95,7 +95,7 @@ export function createMockEngine(initialOptions: Partial<MockOptions> = {}): Moc
     async handleRequest(request) {
       requests.push(request);
       if (options.latencyMs > 0) await waitForDuration(options.latencyMs);
-      const endpoint = ENDPOINTS.find((name) => name === request.path.split('/')[1]);
+      const endpoint = findEndpoint(request);
       if (!endpoint) return notFoundResponse;
       const fault = getFault(endpoint, request);
       return injectFault(fault, endpoint, () => executeRequest(endpoint, request));

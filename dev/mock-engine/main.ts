@@ -41,10 +41,10 @@ async function runMockEngine(): Promise<void> {
 
   const engine = createMockEngine(options.data);
   if (values.responses) serveRecordings(engine, values.responses);
-  await startMockServer(engine, { host: values.host, port: Number(values.port) });
+  const server = await startMockServer(engine, { host: values.host, port: Number(values.port) });
 
   for (const hostName of getHostNames(values.host)) {
-    console.log(`Engine URL: http://${hostName}:${values.port}`);
+    console.log(`Engine URL: http://${hostName}:${new URL(server.url).port}`);
   }
   console.log(`API token:  ${MOCK_TOKEN}`);
 }

@@ -1,18 +1,9 @@
 import * as z from 'zod';
+import { READ_ENDPOINTS } from '@/engine/endpoints';
 
 export const MOCK_TOKEN = 'mock-engine-token';
 export const DEFAULT_MOCK_PORT = 8787;
 
-export const READ_ENDPOINTS = [
-  'status',
-  'account',
-  'positions',
-  'orders',
-  'signals',
-  'risk',
-  'performance',
-  'logs',
-] as const;
 export const ENDPOINTS = [...READ_ENDPOINTS, 'control'] as const;
 export type Endpoint = (typeof ENDPOINTS)[number];
 

@@ -1,13 +1,12 @@
+import type { ReadEndpoint } from '@/engine/endpoints';
 import type { EngineClient } from '@/engine/EngineClient';
 import type { Page } from '@/model/list';
 import { LOG_LEVELS } from '@/model/logEntry';
 import { SIGNAL_ACTIONS } from '@/model/signal';
-import type { READ_ENDPOINTS } from './options';
 
 const DEFAULT_RANGE_DAYS = 30;
 const TIME_FIELD_PATTERN = /^(t|ts|asOf|serverTime|\w+At)$/;
 
-type ReadEndpoint = (typeof READ_ENDPOINTS)[number];
 type Query = Partial<Record<string, string>>;
 
 function getPageBody({ items, nextCursor }: Page<unknown>): object {
