@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/root/NotFoundScreen';
+export { CheckEngineScreen as default } from '@/features/diagnostics/CheckEngineScreen';

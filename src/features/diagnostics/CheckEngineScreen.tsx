@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StackScreen } from '@/components/StackScreen';
+import { REPORT_SECTIONS } from '@/engine/diagnostics/report';
+import type { HttpTarget } from '@/engine/http/sendRequest';
+import { useSession } from '@/session/SessionContext';
+import { ListCard } from '@/ui/ListRow';
+import { Text } from '@/ui/Text';
+import { SPACING } from '@/ui/tokens';
+import { CheckRow } from './CheckRow';
+import { ReportSummaryCard } from './ReportSummaryCard';
+import { useEngineCheck } from './useEngineCheck';
+
+function EngineReport({ target }: { target: HttpTarget }): ReactElement {
+  const check = useEngineCheck(target);
+  const nextResult = check.report.find((result) => result.status === 'pending');
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.cardGap;
+
+  return (
+    <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <ReportSummaryCard check={check} baseUrl={target.baseUrl} />
+      {REPORT_SECTIONS.map((section) => (
+        <View key={section} style={styles.section}>
+          <Text
+            role="heading"
+            variant="caption"
+            weight="medium"
+            tone="secondary"
+            style={styles.caption}
+          >
+            {section}
+          </Text>
+          <ListCard>
+            {check.report
+              .filter((result) => result.section === section)
+              .map((result) => (
+                <CheckRow
+                  key={result.title}
+                  result={result}
+                  isRunning={check.isRunning && result === nextResult}
+                />
+              ))}
+          </ListCard>
+        </View>
+      ))}
+      <Text variant="caption" tone="secondary" style={styles.caption}>
+        The check only reads, and never sends a control. It tries a wrong token on purpose, so your
+        engine’s log will show a few refused requests.
+      </Text>
+    </ScrollView>
+  );
+}
+
+export function CheckEngineScreen(): ReactElement {
+  const session = useSession();
+  return (
+    <StackScreen title="Check engine">
+      {session.kind === 'connected' && <EngineReport target={session.target} />}
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.screenMargin, gap: 18 },
+  section: { gap: 8 },
+  caption: { paddingHorizontal: 4 },
+});
