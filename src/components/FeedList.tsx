@@ -74,8 +74,8 @@ export function FeedList<Item>({
       {paging.hasMore ? (
         <EmptyState
           icon={Search}
-          title={`Nothing in the latest ${formatDecimal(query.loadedCount, 0)}`}
-          help={`Older ${pluralNoun} have not been searched yet.`}
+          title={`Nothing in recent ${pluralNoun}`}
+          help={`Searched the latest ${formatDecimal(query.loadedCount, 0)} so far.`}
         />
       ) : (
         <EmptyState

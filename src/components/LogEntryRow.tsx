@@ -5,7 +5,7 @@ import { memo, type ReactElement } from 'react';
 import { getExcerpt } from '@/format/matches';
 import { formatEnumValue } from '@/format/text';
 import { formatTimeWithSeconds } from '@/format/time';
-import { getLogEntryKey, type LogEntry } from '@/model/logEntry';
+import type { LogEntry } from '@/model/logEntry';
 import { HighlightedText } from '@/ui/HighlightedText';
 import { Text } from '@/ui/Text';
 import { TimelineRow } from '@/ui/TimelineRow';
@@ -16,6 +16,12 @@ const LEVEL_BADGES = {
   warn: { icon: TriangleAlert, tone: 'warning' },
   error: { icon: CircleAlert, tone: 'negative' },
 } as const;
+
+/**
+ * Outside the row's state, because FlashList moves a visible entry to another cell when many new
+ * ones arrive. An unchanged entry keeps its object across polls.
+ */
+const expandedEntries = new WeakSet<LogEntry>();
 
 interface LogEntryRowProps {
   entry: LogEntry;
@@ -36,7 +42,14 @@ export const LogEntryRow = memo(function LogEntryRow({
   time: customTime,
   hasSourceLabel,
 }: LogEntryRowProps): ReactElement {
-  const [isExpanded, setIsExpanded] = useRecyclingState(false, [getLogEntryKey(entry)]);
+  const [isExpanded, setIsExpanded] = useRecyclingState(() => expandedEntries.has(entry), [entry]);
+
+  function toggleExpansion(): void {
+    if (isExpanded) expandedEntries.delete(entry);
+    else expandedEntries.add(entry);
+    setIsExpanded(!isExpanded);
+  }
+
   const getVisibleText = (text: string): string =>
     isExpanded ? text : getExcerpt(text, searchText);
 
@@ -70,7 +83,7 @@ export const LogEntryRow = memo(function LogEntryRow({
       hasConnector={hasConnector}
       isExpanded={isExpanded}
       accessibilityLabel={[message, reason, level, category, time].filter(Boolean).join(', ')}
-      onPress={() => setIsExpanded(!isExpanded)}
+      onPress={toggleExpansion}
     />
   );
 });

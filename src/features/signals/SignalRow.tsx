@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     columnGap: 8,
     rowGap: 4,
   },
-  results: { marginLeft: 'auto', gap: 2 },
+  results: { marginLeft: 'auto', gap: 4 },
   // Fits "100", so that the icons of all rows form columns.
   confidence: { minWidth: 35, textAlign: 'right' },
 });
