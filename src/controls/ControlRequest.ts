@@ -1,6 +1,6 @@
 import { describeEngineError } from '@/engine/describeEngineError';
 import type { EngineClient } from '@/engine/EngineClient';
-import { toEngineError } from '@/engine/EngineError';
+import { toEngineError, type EngineError } from '@/engine/EngineError';
 import type { ControlAction } from '@/model/control';
 import type { EngineStatus } from '@/model/status';
 
@@ -8,7 +8,7 @@ import type { EngineStatus } from '@/model/status';
 const INCONCLUSIVE_HTTP_STATUSES = [408, 409];
 
 export interface ControlOutcome {
-  /** `failed`: the control may have run. `confirmed`: it failed, and a later read showed its effect. */
+  /** `failed`: the control may have run. `confirmed`: a later read showed its effect. */
   status: 'pending' | 'accepted' | 'rejected' | 'failed' | 'confirmed' | 'demo';
   message: string | null;
 }
@@ -21,6 +21,11 @@ export interface ControlRequest extends ControlOutcome {
   statusBefore: EngineStatus | undefined;
 }
 
+function provesNotRun({ kind, details: { httpStatus = 0 } }: EngineError): boolean {
+  if (kind === 'missingToken') return true;
+  return httpStatus >= 400 && httpStatus < 500 && !INCONCLUSIVE_HTTP_STATUSES.includes(httpStatus);
+}
+
 /** Sends one POST and classifies the result. Never rejects, and never retries. */
 export async function postControl(
   client: EngineClient,
@@ -30,12 +35,10 @@ export async function postControl(
     return await client.sendControl(request.action, request.requestId);
   } catch (thrown) {
     const error = toEngineError(thrown);
-    const { httpStatus = 0, engineMessage } = error.details;
-    const isRejected =
-      httpStatus >= 400 && httpStatus < 500 && !INCONCLUSIVE_HTTP_STATUSES.includes(httpStatus);
+    const { engineMessage } = error.details;
     const { title } = describeEngineError(error);
     return {
-      status: isRejected ? 'rejected' : 'failed',
+      status: provesNotRun(error) ? 'rejected' : 'failed',
       message: engineMessage ? `${title}: ${engineMessage}` : title,
     };
   }

@@ -20,6 +20,7 @@ export interface Confirmation {
 export type NotSentReason =
   | 'offline'
   | 'sheetClosed'
+  | 'suspended'
   | 'modeChanged'
   | 'statusUnavailable'
   | 'liveNotAllowed'
@@ -27,7 +28,7 @@ export type NotSentReason =
 
 export interface ControlContext {
   session: Pick<Session, 'kind' | 'client' | 'queryClient'>;
-  services: Pick<Services, 'biometrics' | 'network' | 'createId'>;
+  services: Pick<Services, 'appState' | 'biometrics' | 'network' | 'createId'>;
 }
 
 export function getLastKnownStatus({ session }: ControlContext): EngineStatus | undefined {
@@ -52,12 +53,13 @@ export async function checkConfirmation(
   context: ControlContext,
   confirmation: Confirmation,
 ): Promise<NotSentReason | null> {
-  const { action, mode } = confirmation;
+  const { action, mode, abortSignal } = confirmation;
   if (!canIncreaseRisk(action)) return checkCurrentState(context, confirmation);
 
-  const status = await readCurrentStatus(context.session).catch(() => null);
+  const status = await readCurrentStatus(context.session, abortSignal).catch(() => null);
   const reason = checkCurrentState(context, confirmation);
   if (reason) return reason;
+  if (context.services.appState.getState() === 'background') return 'suspended';
   if (!status) return 'statusUnavailable';
   if (action === 'live' && !status.liveAllowedByBackend) return 'liveNotAllowed';
   if (!requiresBiometrics(action, mode)) return null;

@@ -53,6 +53,8 @@ function getNotSentCause(reason: NotSentReason): { cause: string; help?: string 
       return { cause: 'the phone is offline' };
     case 'sheetClosed':
       return { cause: 'canceled' };
+    case 'suspended':
+      return { cause: 'the app was in the background', help: 'Confirm again to send it.' };
     case 'modeChanged':
       return { cause: 'mode changed', help: 'Check the mode above, then confirm again.' };
     case 'statusUnavailable':

@@ -15,8 +15,8 @@ import {
 } from './checkConfirmation';
 import { postControl, type ControlOutcome, type ControlRequest } from './ControlRequest';
 import { createFlattenTracker, type FlattenTracker } from './flatten/createFlattenTracker';
+import { waitForStop } from './waitForStop';
 
-const MAX_STOP_WAIT_MS = 2000;
 const DEMO_PENDING_MS = 700;
 
 export interface ControllerState {
@@ -35,10 +35,6 @@ export interface Controller {
   getLastKnownMode: () => TradingMode | null;
   /** Starts matching later reads against the requests. Returns the function that stops it. */
   observeEffects: () => () => void;
-}
-
-function waitForDuration(durationMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
 export function createController(
@@ -69,8 +65,8 @@ export function createController(
   }
 
   function reportOutcome(request: ControlRequest): void {
-    if (store.getState().lastRequest?.requestId === request.requestId)
-      store.setState({ lastRequest: request });
+    const isLastRequest = store.getState().lastRequest?.requestId === request.requestId;
+    if (isLastRequest) store.setState({ lastRequest: request });
     onOutcome(request);
   }
 
@@ -81,7 +77,7 @@ export function createController(
 
   async function getOutcome(request: ControlRequest): Promise<ControlOutcome> {
     if (session.kind === 'demo') {
-      await waitForDuration(DEMO_PENDING_MS);
+      await new Promise((resolve) => setTimeout(resolve, DEMO_PENDING_MS));
       return { status: 'demo', message: null };
     }
     // Android runs five requests per host, so stalled reads would queue the control behind them.
@@ -101,12 +97,15 @@ export function createController(
       message: null,
     };
     store.setState({ lastRequest: pendingRequest });
+    if (action === 'flatten') flattenTracker.clearRun();
 
     const request = { ...pendingRequest, ...(await getOutcome(pendingRequest)) };
     if (action === 'flatten' && (request.status === 'accepted' || request.status === 'failed')) {
       flattenTracker.startRun(request, positions);
       flattenTracker.recordMode(getLastKnownMode());
     }
+    // The previous state and mode are no longer known, and must not hide Stop or Switch to paper.
+    void queryClient.invalidateQueries({ queryKey: queryKeys.status, refetchType: 'none' });
     releaseAction(action);
     reportOutcome(request);
     refreshQueries();
@@ -117,7 +116,7 @@ export function createController(
     const reason = await checkConfirmation(context, confirmation);
     if (reason || !confirmation.shouldStopFirst || !acquireAction('stop')) return reason;
 
-    await Promise.race([sendAction('stop'), waitForDuration(MAX_STOP_WAIT_MS)]);
+    if (!(await waitForStop(sendAction('stop'), services.appState))) return 'suspended';
     // The hold is complete and Stop is sent, so closing the sheet no longer cancels the flatten.
     return checkConfirmation(context, {
       ...confirmation,
@@ -134,9 +133,9 @@ export function createController(
     return reason ?? 'sending';
   };
 
-  function confirmLastRequest(hasEffect: (request: ControlRequest) => boolean): void {
+  function confirmLastRequest(isConfirmed: (request: ControlRequest) => boolean): void {
     const { lastRequest } = store.getState();
-    if (lastRequest?.status === 'failed' && hasEffect(lastRequest)) {
+    if (lastRequest && lastRequest.status !== 'confirmed' && isConfirmed(lastRequest)) {
       reportOutcome({ ...lastRequest, status: 'confirmed', message: null });
     }
   }
@@ -145,8 +144,10 @@ export function createController(
     const unsubscribeStatus = subscribeToStatus(queryClient, (status) => {
       if (!status) return;
       flattenTracker.recordMode(status.mode);
-      confirmLastRequest(({ action, statusBefore }) =>
-        showsControlEffect(action, statusBefore, status),
+      confirmLastRequest(
+        (request) =>
+          request.status === 'failed' &&
+          showsControlEffect(request.action, request.statusBefore, status),
       );
     });
     const unsubscribeFlatten = flattenTracker.store.subscribe(({ run }, previous) => {

@@ -5,8 +5,10 @@ import type { PollingState } from '@/session/createQueryClient';
 
 const MIN_POLL_DELAY_MS = 250;
 
-/** A read is stale when it is older than this many polling intervals. */
-export const STALE_INTERVAL_COUNT = 2;
+/** A read is stale after two polling intervals, but never sooner than a read can take. */
+export function getStaleTimeMs(intervalMs: number): number {
+  return Math.max(intervalMs * 2, READ_TIMEOUT_MS);
+}
 
 export function isPollingPaused({ isTokenRejected, resumeTime }: PollingState): boolean {
   return isTokenRejected || Date.now() < resumeTime;

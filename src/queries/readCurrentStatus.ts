@@ -11,6 +11,8 @@ export async function readCurrentStatus(
   abortSignal?: AbortSignal,
 ): Promise<EngineStatus> {
   const status = await client.getStatus(abortSignal);
+  // A poll that is still in flight could overwrite this response with an older one.
+  await queryClient.cancelQueries({ queryKey: queryKeys.status });
   queryClient.setQueryData(queryKeys.status, status);
   return status;
 }

@@ -5,12 +5,7 @@ import { useStore } from 'zustand';
 import { toEngineError, type EngineError } from '@/engine/EngineError';
 import { useIsOffline } from '@/services/ServicesContext';
 import { useSession, useSetting } from '@/session/SessionContext';
-import {
-  getPollDelayMs,
-  isPollingPaused,
-  isRefetchDue,
-  STALE_INTERVAL_COUNT,
-} from './pollingPolicy';
+import { getPollDelayMs, getStaleTimeMs, isPollingPaused, isRefetchDue } from './pollingPolicy';
 import type { QueryDefinition } from './queryDefinitions';
 
 export interface EngineQuery<Data> {
@@ -72,7 +67,7 @@ export function useEngineQuery<Data>(
     ...definition,
     enabled: isEnabled,
     subscribed: isFocused,
-    staleTime: intervalMs * STALE_INTERVAL_COUNT,
+    staleTime: getStaleTimeMs(intervalMs),
     // Offline, the new filter's data never arrives, so the previous filter's must not remain.
     placeholderData: isOffline ? undefined : keepPreviousData,
     refetchInterval: ({ state }) => getPollDelayMs(polling, state.error, intervalMs),

@@ -19,6 +19,14 @@ export function createPollingStore(): StoreApi<PollingState> {
   return createStore<PollingState>(() => ({ isTokenRejected: false, resumeTime: 0 }));
 }
 
+/** Without this, a read with a long interval would look current under "Engine unreachable". */
+function markOtherQueriesStale(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({
+    predicate: (query) => !isStatusQuery(query),
+    refetchType: 'none',
+  });
+}
+
 /** Applies the effects of a status response on the other queries. */
 function observeStatus(queryClient: QueryClient): void {
   let previousMode: TradingMode | undefined;
@@ -26,6 +34,7 @@ function observeStatus(queryClient: QueryClient): void {
 
   subscribeToStatus(queryClient, (status) => {
     if (!status) {
+      if (!hasFailed) markOtherQueriesStale(queryClient);
       hasFailed = true;
       return;
     }
@@ -37,7 +46,8 @@ function observeStatus(queryClient: QueryClient): void {
       // The engine is back, so a read with a long interval does not wait for its next poll.
       void queryClient.refetchQueries({
         type: 'active',
-        predicate: (query) => query.state.status === 'error' && query.state.fetchStatus === 'idle',
+        predicate: ({ state }) =>
+          (state.isInvalidated || state.status === 'error') && state.fetchStatus === 'idle',
       });
     }
     previousMode = mode;

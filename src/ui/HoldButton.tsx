@@ -39,54 +39,51 @@ export function HoldButton({
   const { haptics } = useServices();
   const fillColor = applyOpacity(useColors().negative, 0.3);
   const backgroundColor = useTintColor('negative');
-  const [isHolding, setIsHolding] = useState(false);
+  // Pressable skips `onPressOut` between fast taps, so each press needs a value of its own.
+  const [pressTime, setPressTime] = useState<number | null>(null);
   const [isAwaitingConfirmation, setIsAwaitingConfirmation] = useState(false);
   const canHold = useAppState() === 'active' && !isDisabled;
-  if (isHolding && !canHold) setIsHolding(false);
+  const isHolding = pressTime !== null;
+  if (!canHold && isHolding) setPressTime(null);
+  if (!canHold && isAwaitingConfirmation) setIsAwaitingConfirmation(false);
 
   const fillProgress = useSharedValue(0);
   const fillStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: fillProgress.get() }] }));
 
   const completeHold = useEffectEvent(() => {
-    setIsHolding(false);
+    setPressTime(null);
     haptics.play('confirm');
     onConfirm();
   });
 
   // A timer, not the animation, measures the hold.
   useEffect(() => {
-    if (!isHolding) return;
+    if (pressTime === null) return;
     const timer = setTimeout(() => completeHold(), HOLD_DURATION_MS);
     fillProgress.set(withTiming(1, FILL_ANIMATION));
     return () => {
       clearTimeout(timer);
       fillProgress.set(withTiming(0, { duration: DURATION_MS.slide }));
     };
-  }, [isHolding, fillProgress]);
+  }, [pressTime, fillProgress]);
 
   function startHold(): void {
     haptics.play('press');
-    setIsHolding(true);
+    setPressTime(Date.now());
     onHoldStart();
   }
 
   function requestConfirmation(): void {
     if (isDisabled) return;
     setIsAwaitingConfirmation(true);
+    onHoldStart();
     AccessibilityInfo.announceForAccessibility(
       `Nothing sent yet. Activate “Confirm ${verb}” to continue.`,
     );
   }
 
   if (isAwaitingConfirmation) {
-    return (
-      <Button
-        label={`Confirm ${verb}`}
-        variant="destructive"
-        isDisabled={isDisabled}
-        onPress={onConfirm}
-      />
-    );
+    return <Button label={`Confirm ${verb}`} variant="destructive" onPress={onConfirm} />;
   }
   return (
     <Pressable
@@ -98,8 +95,11 @@ export function HoldButton({
       onAccessibilityAction={requestConfirmation}
       onAccessibilityTap={requestConfirmation}
       disabled={isDisabled}
+      // Keeps a scroll view from taking over the touch when the thumb drifts.
+      cancelable={false}
+      blockNativeResponder
       onPressIn={startHold}
-      onPressOut={() => setIsHolding(false)}
+      onPressOut={() => setPressTime(null)}
       style={[styles.button, { backgroundColor }, isDisabled && styles.disabled]}
     >
       <Animated.View

@@ -14,7 +14,7 @@ import { useColors } from './theme';
 import { RADIUS } from './tokens';
 
 const ANIMATION_CONFIG = { duration: 280 };
-const OPEN_TIMEOUT_MS = 600;
+const OPEN_RETRY_INTERVAL_MS = 600;
 
 interface SheetProps {
   isOpen: boolean;
@@ -40,7 +40,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 function Handle(): ReactElement {
   const colors = useColors();
   return (
-    <View style={[styles.handle, { backgroundColor: colors.surface }]}>
+    <View testID="sheet-handle" style={[styles.handle, { backgroundColor: colors.surface }]}>
       <View style={[styles.handleIndicator, { backgroundColor: colors.border }]} />
     </View>
   );
@@ -62,11 +62,11 @@ function MountedSheet({ isOpen, onClose, label, children }: SheetProps): ReactEl
     setOpenSheetCount?.((count) => count + 1);
     // On Android, a sheet that mounts while JavaScript is busy can stay off screen:
     // https://github.com/gorhom/react-native-bottom-sheet/issues/2721
-    const timer = setTimeout(() => {
+    const timer = setInterval(() => {
       if (!hasOpenedRef.current) sheetRef.current?.snapToIndex(0);
-    }, OPEN_TIMEOUT_MS);
+    }, OPEN_RETRY_INTERVAL_MS);
     return () => {
-      clearTimeout(timer);
+      clearInterval(timer);
       setOpenSheetCount?.((count) => count - 1);
     };
   }, [isOpen, setOpenSheetCount]);

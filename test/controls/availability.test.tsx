@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createResponse } from '@dev/mock-engine/messages';
 import { confirmControl, createEngineWithStatus, getButton } from '@test/support/controls';
 import { advanceTime, pressButton, renderApp, setNetwork } from '@test/support/renderApp';
 import { getSentControls } from '@test/support/requests';
@@ -11,6 +12,16 @@ test.each([
 ])('a fresh %s status offers %s', async (state, name) => {
   await renderApp({ engine: createEngineWithStatus({ state }) });
   expect(getButton(name)).toBeEnabled();
+});
+
+test('Stop is offered after Start, before the status has been read again', async () => {
+  const { engine } = await renderApp({ engine: createEngineWithStatus({ state: 'stopped' }) });
+  engine.setHandler('control', () => {
+    engine.setOptions({ fault: 'delay', faultEndpoint: 'status' });
+    return createResponse({ status: 'accepted' });
+  });
+  await confirmControl('start');
+  expect(getButton('Stop')).toBeEnabled();
 });
 
 test('a fresh paper status disables Switch to paper, with the reason', async () => {

@@ -47,6 +47,15 @@ test.each([
   expect(getSentControls(engine)).toEqual([]);
 });
 
+test('a new press restarts the hold', async () => {
+  const { engine } = await openFlattenSheet();
+  await startHold();
+  await advanceTime(1000);
+  await startHold();
+  await advanceTime(1000);
+  expect(getSentControls(engine)).toEqual([]);
+});
+
 test('a change of mode keeps the sheet open and sends nothing', async () => {
   const { engine } = await openFlattenSheet();
   engine.data.status.mode = 'live';
@@ -93,14 +102,14 @@ describe('the position count', () => {
 
 describe('Also stop the engine', () => {
   async function flattenWithStop(answerStop?) {
-    const { engine } = await openFlattenSheet();
+    const { engine, services } = await openFlattenSheet();
     const accepted = createResponse({ status: 'accepted' });
     engine.setHandler('control', ({ path }) =>
       path === '/control/stop' && answerStop ? answerStop() : accepted,
     );
     await pressByRole('switch', 'Also stop the engine');
     await completeHold();
-    return engine;
+    return { engine, services };
   }
 
   test('is off by default', async () => {
@@ -114,16 +123,30 @@ describe('Also stop the engine', () => {
   });
 
   test('sends stop and then flatten', async () => {
-    expect(getSentControls(await flattenWithStop())).toEqual(['stop', 'flatten']);
-  });
-
-  test('sends flatten when stop fails', async () => {
-    const engine = await flattenWithStop(() => createResponse({}, { status: 500 }));
+    const { engine } = await flattenWithStop();
     expect(getSentControls(engine)).toEqual(['stop', 'flatten']);
   });
 
+  test('sends flatten when stop fails', async () => {
+    const { engine } = await flattenWithStop(() => createResponse({}, { status: 500 }));
+    expect(getSentControls(engine)).toEqual(['stop', 'flatten']);
+  });
+
+  test('sends flatten at once when the app leaves the foreground', async () => {
+    const { engine, services } = await flattenWithStop(() => new Promise(() => {}));
+    await setAppState(services, 'background');
+    expect(getSentControls(engine)).toEqual(['stop', 'flatten']);
+  });
+
+  test('does not send flatten after the app was suspended', async () => {
+    const { engine } = await flattenWithStop(() => new Promise(() => {}));
+    jest.setSystemTime(Date.now() + 3_600_000);
+    await advanceTime(2000);
+    expect(getSentControls(engine)).toEqual(['stop']);
+  });
+
   test('waits at most 2 s for stop', async () => {
-    const engine = await flattenWithStop(() => new Promise(() => {}));
+    const { engine } = await flattenWithStop(() => new Promise(() => {}));
     expect(getSentControls(engine)).toEqual(['stop']);
     await advanceTime(2000);
     expect(getSentControls(engine)).toEqual(['stop', 'flatten']);

@@ -10,6 +10,8 @@ import type { TradingMode } from '@/model/status';
 import type { ControlRequest } from '../ControlRequest';
 
 export const FLATTEN_TIMEOUT_SECONDS = 60;
+/** A flat account is followed for this long, because a running engine can buy again. */
+const FLAT_OBSERVATION_MS = 60_000;
 
 /** A flatten that was accepted, or whose outcome is unknown. */
 export interface FlattenRun {
@@ -34,7 +36,14 @@ export interface FlattenTracker {
 
 export function createFlattenTracker(): FlattenTracker {
   const store = createStore<{ run: FlattenRun | null }>(() => ({ run: null }));
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let timeoutTimer: ReturnType<typeof setTimeout> | undefined;
+  let flatTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function clearRun(): void {
+    clearTimeout(timeoutTimer);
+    clearTimeout(flatTimer);
+    store.setState({ run: null });
+  }
 
   function updateRun(changes: Partial<FlattenRun>): void {
     store.setState(({ run }) => ({ run: run && { ...run, ...changes } }));
@@ -43,9 +52,9 @@ export function createFlattenTracker(): FlattenTracker {
   return {
     store,
     startRun(request, positions) {
-      clearTimeout(timer);
+      clearRun();
       const remainingMs = request.sentAt + FLATTEN_TIMEOUT_SECONDS * 1000 - Date.now();
-      timer = setTimeout(() => updateRun({ hasTimedOut: true }), remainingMs);
+      timeoutTimer = setTimeout(() => updateRun({ hasTimedOut: true }), remainingMs);
       const mode = request.statusBefore?.mode ?? null;
       const progress = createFlattenProgress(positions);
       store.setState({
@@ -62,16 +71,19 @@ export function createFlattenTracker(): FlattenTracker {
     recordSnapshot(requestId, snapshot) {
       const { run } = store.getState();
       if (run?.request.requestId !== requestId || run.hasModeChanged) return;
-      updateRun({ progress: updateFlattenProgress(run.progress, snapshot), checkedAt: Date.now() });
+      const progress = updateFlattenProgress(run.progress, snapshot);
+      if (!progress.isFlat) clearTimeout(flatTimer);
+      else if (!run.progress.isFlat) flatTimer = setTimeout(clearRun, FLAT_OBSERVATION_MS);
+      updateRun({ progress, checkedAt: Date.now() });
     },
     recordMode(mode) {
       const { run } = store.getState();
       if (!run || run.hasModeChanged || run.mode === mode) return;
-      updateRun(run.mode === null ? { mode } : { hasModeChanged: true });
+      if (run.mode === null) updateRun({ mode });
+      // Next to the new mode, "flat" would be read as a statement about the other account.
+      else if (run.progress.isFlat) clearRun();
+      else updateRun({ hasModeChanged: true });
     },
-    clearRun() {
-      clearTimeout(timer);
-      store.setState({ run: null });
-    },
+    clearRun,
   };
 }

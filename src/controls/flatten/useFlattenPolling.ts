@@ -39,9 +39,7 @@ async function readSnapshot(
 export function useFlattenPolling(run: FlattenRun | null): boolean {
   const session = useSession();
   const { flattenTracker } = useController();
-  // A flat account is followed until the timeout, because a running engine can buy again.
-  const isEnabled =
-    run !== null && !run.hasModeChanged && !(run.hasTimedOut && run.progress.isFlat);
+  const isEnabled = run !== null && !run.hasModeChanged;
   const isClosing = run !== null && !run.hasTimedOut && !run.progress.isFlat;
 
   const query = useEngineQuery(
