@@ -9,6 +9,7 @@ import type { List } from '@/model/list';
 import { EmptyState } from '@/ui/EmptyState';
 import { Notice } from '@/ui/Notice';
 import type { Action } from '@/ui/TextButton';
+import { useDescribeError } from './useDescribeError';
 
 interface ErrorViewProps {
   error: EngineError;
@@ -43,7 +44,8 @@ export function ErrorNotice({
   detail,
   tone = 'negative',
 }: ErrorNoticeProps): ReactElement {
-  const description = describeEngineError(error);
+  const describeError = useDescribeError();
+  const description = describeError(error);
   const action = useRemedyAction({ error, onRetry });
   return (
     <Notice
@@ -58,7 +60,8 @@ export function ErrorNotice({
 
 /** An error and its remedy in place of a whole screen's content. */
 export function ErrorState({ error, onRetry }: ErrorViewProps): ReactElement {
-  const { title, detail } = describeEngineError(error);
+  const describeError = useDescribeError();
+  const { title, detail } = describeError(error);
   const action = useRemedyAction({ error, onRetry });
   return (
     <EmptyState icon={CircleAlert} tone="negative" title={title} help={detail} action={action} />
@@ -67,8 +70,9 @@ export function ErrorState({ error, onRetry }: ErrorViewProps): ReactElement {
 
 /** Counts the rows of `list` that could not be read. Renders nothing if there are none. */
 export function InvalidRowsNotice({ list }: { list: List<unknown> }): ReactElement | null {
+  const describeError = useDescribeError();
   if (list.invalidCount === 0) return null;
   const error = new EngineError('malformed', { problems: list.problems });
   const count = `${formatCount(list.invalidCount, 'row')} could not be read.`;
-  return <ErrorNotice error={error} detail={`${count}\n${describeEngineError(error).detail}`} />;
+  return <ErrorNotice error={error} detail={`${count}\n${describeError(error).detail}`} />;
 }

@@ -13,6 +13,7 @@ import { MutedContext } from '@/ui/theme';
 import { OPACITY, SPACING } from '@/ui/tokens';
 import { useToday } from '@/ui/useClockValue';
 import { ErrorNotice, ErrorState } from './EngineErrorViews';
+import { useDescribeError } from './useDescribeError';
 
 /** True if the connection banner already gives the cause of `error`. */
 function useIsCoveredByBanner(error: EngineError): boolean {
@@ -30,8 +31,9 @@ interface QueryErrorNoticeProps {
 
 function QueryErrorNotice({ query, error, fallback }: QueryErrorNoticeProps): ReactNode {
   const today = useToday();
+  const describeError = useDescribeError();
   if (useIsCoveredByBanner(error)) return fallback;
-  const { detail } = describeEngineError(error);
+  const { detail } = describeError(error);
   const { staleDataTime } = query;
   const suffix =
     staleDataTime === null ? '' : `\nLast updated ${formatTimestamp(staleDataTime, today)}`;

@@ -1,12 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
-import { describeEngineError } from '@/engine/describeEngineError';
 import type { List } from '@/model/list';
 import type { ActivityQuery } from '@/queries/useActivity';
 import { useConnectionProblem } from '@/queries/useConnectionProblem';
 import type { EngineQuery } from '@/queries/useEngineQuery';
 import { Notice } from '@/ui/Notice';
 import { ErrorNotice, InvalidRowsNotice } from '../EngineErrorViews';
+import { useDescribeError } from '../useDescribeError';
 
 interface SourceProps {
   query: EngineQuery<List<unknown>>;
@@ -15,13 +15,14 @@ interface SourceProps {
 }
 
 function FailureNotice({ query: { data, error, refetch }, subject }: SourceProps): ReactNode {
+  const describeError = useDescribeError();
   const title = `${subject} not ${data ? 'updated' : 'loaded'}`;
   // The connection banner already gives the cause, and the time of stale data.
   if (useConnectionProblem() !== null) {
     return !data && <Notice icon={CircleAlert} tone="secondary" title={title} />;
   }
   if (!error) return null;
-  const cause = describeEngineError(error);
+  const cause = describeError(error);
   return (
     <ErrorNotice
       error={error}

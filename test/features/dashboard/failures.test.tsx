@@ -100,6 +100,17 @@ test.each(['unreachable', 'server-error'])(
   },
 );
 
+test('with failing reads, a figure with a longer polling interval is muted too', async () => {
+  await renderThenFail({ fault: 'unreachable' });
+  expect(screen.getByText('38.1% invested')).toHaveStyle(MUTED_STYLE);
+});
+
+test('Hide amounts masks an amount that an error quotes', async () => {
+  const account = createAccount({ equity: '51,422.99' });
+  await renderApp({ responses: { account }, settings: { hideAmounts: true } });
+  expect(screen.getByRole('alert')).toHaveTextContent(/received "••••"$/);
+});
+
 test('with failing reads, the state reads as last known', async () => {
   await renderThenFail({ fault: 'unreachable' });
   expect(screen.getByText(/^Was running at \d\d:\d\d$/)).toBeVisible();
