@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet } from 'react-native';
 import { StackScreen } from '@/components/StackScreen';
+import { useBottomPadding } from '@/components/useBottomPadding';
 import { REPORT_SECTIONS } from '@/engine/diagnostics/report';
 import type { HttpTarget } from '@/engine/http/sendRequest';
 import { useSession } from '@/session/SessionContext';
-import { ListCard } from '@/ui/ListRow';
+import { ListSection } from '@/ui/ListSection';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/tokens';
 import { CheckRow } from './CheckRow';
@@ -15,34 +15,23 @@ import { useEngineCheck } from './useEngineCheck';
 function EngineReport({ target }: { target: HttpTarget }): ReactElement {
   const check = useEngineCheck(target);
   const nextResult = check.report.find((result) => result.status === 'pending');
-  const paddingBottom = useSafeAreaInsets().bottom + SPACING.cardGap;
+  const paddingBottom = useBottomPadding();
 
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
       <ReportSummaryCard check={check} baseUrl={target.baseUrl} />
       {REPORT_SECTIONS.map((section) => (
-        <View key={section} style={styles.section}>
-          <Text
-            role="heading"
-            variant="caption"
-            weight="medium"
-            tone="secondary"
-            style={styles.caption}
-          >
-            {section}
-          </Text>
-          <ListCard>
-            {check.report
-              .filter((result) => result.section === section)
-              .map((result) => (
-                <CheckRow
-                  key={result.title}
-                  result={result}
-                  isRunning={check.isRunning && result === nextResult}
-                />
-              ))}
-          </ListCard>
-        </View>
+        <ListSection key={section} title={section}>
+          {check.report
+            .filter((result) => result.section === section)
+            .map((result) => (
+              <CheckRow
+                key={result.title}
+                result={result}
+                isRunning={check.isRunning && result === nextResult}
+              />
+            ))}
+        </ListSection>
       ))}
       <Text variant="caption" tone="secondary" style={styles.caption}>
         The check only reads, and never sends a control. It tries a wrong token on purpose, so your
@@ -62,7 +51,6 @@ export function CheckEngineScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.screenMargin, gap: 18 },
-  section: { gap: 8 },
+  content: { paddingHorizontal: SPACING.screenMargin, gap: SPACING.cardGap },
   caption: { paddingHorizontal: 4 },
 });

@@ -1,15 +1,12 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Logs from 'lucide-react-native/icons/logs';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { getLogCategoryIcon } from '@/components/getLogCategoryIcon';
 import { formatEnumValue } from '@/format/text';
 import { LOG_CATEGORIES, type LogEntry } from '@/model/logEntry';
-import { Icon } from '@/ui/Icon';
-import { IconBadge } from '@/ui/IconBadge';
-import { layoutStyles } from '@/ui/layoutStyles';
 import { pillStyles } from '@/ui/PillGroup';
+import { RadioRow } from '@/ui/RadioRow';
 import { RowPressable } from '@/ui/RowPressable';
 import { Sheet, SheetHeader } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
@@ -35,23 +32,13 @@ function CategoryOptions({ entries, value, onChange }: CategoryFilterProps): Rea
   return (
     <View role="radiogroup" aria-label="Category">
       {categories.slice(0, MAX_CATEGORY_COUNT).map((category) => (
-        <RowPressable
+        <RadioRow
           key={category ?? ''}
-          role="radio"
-          aria-checked={category === value}
+          icon={category ? getLogCategoryIcon(category) : Logs}
+          label={category ? formatEnumValue(category) : 'All categories'}
+          isSelected={category === value}
           onPress={() => selectCategory(category)}
-          style={styles.option}
-        >
-          <IconBadge
-            icon={category ? getLogCategoryIcon(category) : Logs}
-            tone={category === value ? 'accent' : 'secondary'}
-            size="medium"
-          />
-          <Text weight="medium" numberOfLines={2} style={layoutStyles.fill}>
-            {category ? formatEnumValue(category) : 'All categories'}
-          </Text>
-          {category === value && <Icon icon={Check} tone="accent" />}
-        </RowPressable>
+        />
       ))}
     </View>
   );
@@ -94,7 +81,3 @@ export function CategoryFilter({ entries, value, onChange }: CategoryFilterProps
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  option: { paddingVertical: 6, flexDirection: 'row', alignItems: 'center', gap: 12 },
-});

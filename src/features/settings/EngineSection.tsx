@@ -13,7 +13,7 @@ import { ListRow } from '@/ui/ListRow';
 import { TextButton } from '@/ui/TextButton';
 import { showToast } from '@/ui/toast';
 import { EngineAddress, EngineSummary } from './EngineDetails';
-import { SettingsSection } from './SettingsSection';
+import { ListSection } from '@/ui/ListSection';
 
 const MAX_VERSION_LENGTH = 24;
 
@@ -24,7 +24,7 @@ function ConnectionSection({ baseUrl }: { baseUrl: string }): ReactElement {
 
   return (
     <>
-      <SettingsSection>
+      <ListSection>
         <EngineSummary
           icon={Server}
           detail={`Version ${truncateText(version ?? '—', MAX_VERSION_LENGTH)}`}
@@ -44,7 +44,7 @@ function ConnectionSection({ baseUrl }: { baseUrl: string }): ReactElement {
           hasChevron={false}
           onPress={() => setIsForgetSheetOpen(true)}
         />
-      </SettingsSection>
+      </ListSection>
       <ForgetSheet isOpen={isForgetSheetOpen} onClose={() => setIsForgetSheetOpen(false)} />
     </>
   );
@@ -61,7 +61,7 @@ function reportExitFailure(): void {
 function DemoSection(): ReactElement {
   const { exitDemo } = useSessionActions();
   return (
-    <SettingsSection>
+    <ListSection>
       <EngineSummary icon={FlaskConical} detail="Exit the demo to connect your own." />
       <ListRow
         icon={LogOut}
@@ -70,7 +70,7 @@ function DemoSection(): ReactElement {
         hasChevron={false}
         onPress={() => void exitDemo().catch(reportExitFailure)}
       />
-    </SettingsSection>
+    </ListSection>
   );
 }
 

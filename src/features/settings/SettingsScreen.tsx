@@ -10,7 +10,7 @@ import { ListRow, SwitchRow } from '@/ui/ListRow';
 import { AppLockRow } from './AppLockRow';
 import { EngineSection } from './EngineSection';
 import { RefreshIntervalRow } from './RefreshIntervalRow';
-import { SettingsSection } from './SettingsSection';
+import { ListSection } from '@/ui/ListSection';
 import { TradingModeSection } from './TradingModeSection';
 
 export function SettingsScreen(): ReactElement {
@@ -22,7 +22,7 @@ export function SettingsScreen(): ReactElement {
     <StackScreen title="Settings" staleDataTime={null}>
       <ScreenScrollView>
         <EngineSection />
-        <SettingsSection
+        <ListSection
           title="App"
           footnote="Hide amounts masks balances, P/L and quantities. Your engine’s own text, such as the log, is not altered."
         >
@@ -34,15 +34,15 @@ export function SettingsScreen(): ReactElement {
             isOn={areAmountsHidden}
             onChange={(hideAmounts) => updateSettings({ hideAmounts })}
           />
-        </SettingsSection>
+        </ListSection>
         <TradingModeSection />
-        <SettingsSection>
+        <ListSection>
           <ListRow
             icon={Info}
             label="About and disclaimer"
             onPress={() => router.navigate('/about')}
           />
-        </SettingsSection>
+        </ListSection>
       </ScreenScrollView>
     </StackScreen>
   );

@@ -4,7 +4,7 @@ import { useControl } from '@/controls/useControl';
 import type { DisabledReason } from '@/model/controlRules';
 import { useSession } from '@/session/SessionContext';
 import { ListRow } from '@/ui/ListRow';
-import { SettingsSection } from './SettingsSection';
+import { ListSection } from '@/ui/ListSection';
 
 function describeAvailability(disabledReason: DisabledReason | null): string {
   switch (disabledReason) {
@@ -29,7 +29,7 @@ export function TradingModeSection(): ReactElement {
     : describeAvailability(disabledReason);
 
   return (
-    <SettingsSection title="Trading mode" footnote={footnote}>
+    <ListSection title="Trading mode" footnote={footnote}>
       <ListRow
         icon={Zap}
         label={label}
@@ -37,6 +37,6 @@ export function TradingModeSection(): ReactElement {
         isPending={isPending}
         onPress={onPress}
       />
-    </SettingsSection>
+    </ListSection>
   );
 }

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UNKNOWN_VALUE } from '@/format/numbers';
-import { countCheckResults, getCheckLabel, getChecklist } from '@/model/checklist';
+import { describeCheckResults, getCheckLabel, getChecklist } from '@/model/checklist';
 import { CHECK_KEYS, type Check } from '@/model/signal';
 import { IconBadge } from '@/ui/IconBadge';
 import { layoutStyles } from '@/ui/layoutStyles';
@@ -53,9 +53,6 @@ function CheckRow({ check }: { check: Check }): ReactElement {
 }
 
 export function Checklist({ checks }: { checks: readonly Check[] }): ReactElement {
-  const { pass, fail, na } = countCheckResults(checks);
-  const counts = [`${pass} passed`, fail > 0 && `${fail} failed`, na > 0 && `${na} n/a`];
-
   return (
     <>
       <View style={[layoutStyles.spreadRow, styles.header]}>
@@ -63,7 +60,7 @@ export function Checklist({ checks }: { checks: readonly Check[] }): ReactElemen
           Checklist
         </Text>
         <Text variant="caption" tone="secondary">
-          {counts.filter(Boolean).join(' · ')}
+          {describeCheckResults(checks)}
         </Text>
       </View>
       <ListCard>

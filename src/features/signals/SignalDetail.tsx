@@ -1,13 +1,11 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getActivityHref } from '@/components/routes';
+import { ActivityLink } from '@/components/activity/ActivityLink';
 import { SignalActionChip } from '@/components/SignalActionChip';
 import { formatDay, formatTimeWithSeconds } from '@/format/time';
 import type { Signal } from '@/model/signal';
 import { Card } from '@/ui/Card';
 import { layoutStyles } from '@/ui/layoutStyles';
-import { ListCard, ListRow } from '@/ui/ListRow';
 import { Skeleton, TextSkeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { RADIUS, type TextVariant } from '@/ui/tokens';
@@ -25,7 +23,6 @@ function getSymbolVariant(symbol: string): TextVariant {
 }
 
 export function SignalDetail({ signal }: { signal: Signal }): ReactElement {
-  const router = useRouter();
   const today = useToday();
   const isTextLarge = useIsTextLarge();
   const { symbol, createdAt } = signal;
@@ -56,12 +53,7 @@ export function SignalDetail({ signal }: { signal: Signal }): ReactElement {
         </Text>
       </Card>
       <Checklist checks={signal.checks} />
-      <ListCard>
-        <ListRow
-          label={`All ${symbol} activity`}
-          onPress={() => router.navigate(getActivityHref(symbol))}
-        />
-      </ListCard>
+      <ActivityLink symbol={symbol} />
     </>
   );
 }

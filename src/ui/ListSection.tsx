@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListCard } from '@/ui/ListRow';
-import { Text } from '@/ui/Text';
+import { ListCard } from './ListRow';
+import { Text } from './Text';
 
-interface SettingsSectionProps {
+interface ListSectionProps {
   title?: string;
   footnote?: string;
   children: ReactNode;
 }
 
-export function SettingsSection({ title, footnote, children }: SettingsSectionProps): ReactElement {
+export function ListSection({ title, footnote, children }: ListSectionProps): ReactElement {
   return (
     <View style={styles.section}>
       {title !== undefined && (
