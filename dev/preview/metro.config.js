@@ -1,8 +1,9 @@
 const { getDefaultConfig } = require('expo/metro-config');
-const path = require('node:path');
+const appConfig = require('../../metro.config');
 
+const config = getDefaultConfig(__dirname);
 // The app's source and dependencies are outside this nested project.
-module.exports = {
-  ...getDefaultConfig(__dirname),
-  watchFolders: [path.resolve(__dirname, '../..')],
-};
+config.watchFolders = [appConfig.projectRoot];
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
+
+module.exports = config;

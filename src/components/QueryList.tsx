@@ -13,6 +13,10 @@ import { ScreenScrollView } from './ScreenScrollView';
 import { useBottomPadding } from './useBottomPadding';
 import { useRefreshControl } from './useRefreshControl';
 
+const DRAW_DISTANCE = 250;
+/** By default FlashList fills its first screen two rows at a time, with a layout pass for each pair. */
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 12 };
+
 interface QueryListProps<Row> extends Omit<FlashListProps<Row>, 'data' | 'keyExtractor'> {
   query: EngineQuery<List<unknown>>;
   /** What the query reads, such as "Positions". */
@@ -67,6 +71,8 @@ export function QueryList<Row extends { key: string }>({
             ListHeaderComponent={listHeader}
             ListFooterComponent={footer}
             refreshControl={refreshControl}
+            drawDistance={DRAW_DISTANCE}
+            overrideProps={FIRST_RENDER_OPTIONS}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom }]}

@@ -1,19 +1,17 @@
-import { hashKey, useQuery, type QueryKey } from '@tanstack/react-query';
+import { hashKey, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { EngineClient, PageRequest } from '@/engine/EngineClient';
 import type { Feed, ItemAccessors } from '@/model/feed';
-import {
-  matchesLogFilter,
-  matchesSignalFilter,
-  type LogFilter,
-  type SignalFilter,
-} from '@/model/filters';
-import type { Page } from '@/model/list';
-import { getLogEntryKey, LOG_CATEGORIES, type LogEntry } from '@/model/logEntry';
-import { getSignalKey, type Signal } from '@/model/signal';
-import { queryKeys } from '@/session/queryKeys';
+import type { LogFilter, SignalFilter } from '@/model/filters';
+import type { LogEntry } from '@/model/logEntry';
+import type { Signal } from '@/model/signal';
 import { useSession } from '@/session/SessionContext';
 import { defineFeedQuery, type FeedSource } from './feedDefinition';
+import {
+  createFeedSource,
+  LOGS_ENDPOINT,
+  SIGNALS_ENDPOINT,
+  type FeedEndpoint,
+} from './feedEndpoints';
 import {
   useEngineQuery,
   useIsEngineOffline,
@@ -34,35 +32,6 @@ export interface FeedQuery<Item, Filter = object> extends EngineQuery<Feed<Item>
   paging: Paging;
 }
 
-interface FeedEndpoint<Item, Filter> {
-  accessors: ItemAccessors<Item>;
-  getQueryKey: (filter: Partial<Filter>) => QueryKey;
-  matchesFilter: (item: Item, filter: Partial<Filter>) => boolean;
-  getPage: (
-    client: EngineClient,
-    request: PageRequest<Partial<Filter>>,
-    abortSignal: AbortSignal,
-  ) => Promise<Page<Item>>;
-}
-
-const SIGNALS_ENDPOINT: FeedEndpoint<Signal, SignalFilter> = {
-  accessors: { getKey: getSignalKey, getTime: (signal) => signal.createdAt },
-  getQueryKey: queryKeys.signals,
-  matchesFilter: matchesSignalFilter,
-  getPage: (client, request, abortSignal) => client.getSignals(request, abortSignal),
-};
-
-const LOGS_ENDPOINT: FeedEndpoint<LogEntry, LogFilter> = {
-  accessors: { getKey: getLogEntryKey, getTime: (entry) => entry.ts },
-  getQueryKey: queryKeys.logs,
-  matchesFilter: matchesLogFilter,
-  getPage(client, request, abortSignal) {
-    // Any other category has a normalized name, which the engine might not recognize.
-    const category = LOG_CATEGORIES.find((name) => name === request.category);
-    return client.getLogs({ ...request, category }, abortSignal);
-  },
-};
-
 /** Removes empty values, so that `{ q: '' }` and `{}` are the same query. */
 function omitEmptyValues<Filter extends object>(filter: Filter): Partial<Filter> {
   return Object.fromEntries(
@@ -78,14 +47,7 @@ function useFeedSource<Item, Filter>(
   // Offline, a filter without a cached response is applied to the cached unfiltered feed.
   const isUnavailable =
     useIsEngineOffline() && queryClient.getQueryData(endpoint.getQueryKey(filter)) === undefined;
-  const requestFilter: Partial<Filter> = isUnavailable ? {} : filter;
-  return {
-    queryKey: endpoint.getQueryKey(requestFilter),
-    isFiltered: Object.keys(requestFilter).length > 0,
-    accessors: endpoint.accessors,
-    getPage: (cursor, abortSignal) =>
-      endpoint.getPage(client, { ...requestFilter, cursor }, abortSignal),
-  };
+  return createFeedSource(client, endpoint, isUnavailable ? {} : filter);
 }
 
 /** The last value of `filter` for which `query` had data of its own. */

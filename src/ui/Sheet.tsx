@@ -1,20 +1,21 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  use,
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { layoutStyles } from './layoutStyles';
 import { SetOpenSheetCountContext } from './SheetHost';
+import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
-import { useColors } from './theme';
-import { RADIUS } from './tokens';
+import { DURATION_MS } from './tokens';
 
-const ANIMATION_CONFIG = { duration: 280 };
-const OPEN_RETRY_INTERVAL_MS = 600;
+const BACKDROP_OPACITY = { initial: 0.15, open: 0.6 };
 
 interface SheetProps {
   isOpen: boolean;
@@ -25,50 +26,30 @@ interface SheetProps {
   children: ReactNode;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.6}
-      accessibilityLabel="Dismiss"
-    />
-  );
-}
+function Backdrop({ isOpen, onClose }: Pick<SheetProps, 'isOpen' | 'onClose'>): ReactElement {
+  const opacity = useSharedValue(BACKDROP_OPACITY.initial);
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => {
+    opacity.set(withTiming(isOpen ? BACKDROP_OPACITY.open : 0, { duration: DURATION_MS.sheet }));
+  }, [isOpen, opacity]);
 
-function Handle(): ReactElement {
-  const colors = useColors();
   return (
-    <View testID="sheet-handle" style={[styles.handle, { backgroundColor: colors.surface }]}>
-      <View style={[styles.handleIndicator, { backgroundColor: colors.border }]} />
-    </View>
+    <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, animatedStyle]}>
+      <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={layoutStyles.fill} />
+    </Animated.View>
   );
 }
 
 function MountedSheet({ isOpen, onClose, label, children }: SheetProps): ReactElement {
-  const colors = useColors();
-  const insets = useSafeAreaInsets();
   const setOpenSheetCount = use(SetOpenSheetCountContext);
-  const sheetRef = useRef<BottomSheet>(null);
-  const hasOpenedRef = useRef(false);
+  // The panel is slow to mount, so the backdrop responds to the tap first.
+  const isPanelMounted = useDeferredValue(true, false);
 
   useEffect(() => {
-    if (!isOpen) {
-      sheetRef.current?.close();
-      return;
-    }
+    if (!isOpen) return;
     Keyboard.dismiss();
     setOpenSheetCount?.((count) => count + 1);
-    // On Android, a sheet that mounts while JavaScript is busy can stay off screen:
-    // https://github.com/gorhom/react-native-bottom-sheet/issues/2721
-    const timer = setInterval(() => {
-      if (!hasOpenedRef.current) sheetRef.current?.snapToIndex(0);
-    }, OPEN_RETRY_INTERVAL_MS);
-    return () => {
-      clearInterval(timer);
-      setOpenSheetCount?.((count) => count - 1);
-    };
+    return () => setOpenSheetCount?.((count) => count - 1);
   }, [isOpen, setOpenSheetCount]);
 
   useEffect(() => {
@@ -89,34 +70,12 @@ function MountedSheet({ isOpen, onClose, label, children }: SheetProps): ReactEl
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
-      <BottomSheet
-        ref={sheetRef}
-        // The default hides the content from VoiceOver.
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        // A pan on the content would cancel a hold.
-        enableContentPanningGesture={false}
-        enableOverDrag={false}
-        enablePanDownToClose
-        animationConfigs={ANIMATION_CONFIG}
-        topInset={insets.top}
-        backdropComponent={Backdrop}
-        backgroundComponent={null}
-        handleComponent={Handle}
-        onChange={(index) => {
-          if (index === 0) hasOpenedRef.current = true;
-        }}
-        onClose={isOpen ? onClose : undefined}
-      >
-        <BottomSheetScrollView
-          bounces={false}
-          style={{ backgroundColor: colors.surface }}
-          contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, 16) }]}
-        >
+      <Backdrop isOpen={isOpen} onClose={onClose} />
+      {isPanelMounted && (
+        <SheetPanel isOpen={isOpen} onClose={onClose}>
           {children}
-        </BottomSheetScrollView>
-      </BottomSheet>
+        </SheetPanel>
+      )}
     </View>
   );
 }
@@ -133,7 +92,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
   useEffect(() => {
     if (!isClosing) return;
     const unmountSheet = (): void => setState((previous) => ({ ...previous, isMounted: false }));
-    const timer = setTimeout(unmountSheet, ANIMATION_CONFIG.duration);
+    const timer = setTimeout(unmountSheet, DURATION_MS.sheet);
     return () => clearTimeout(timer);
   }, [isClosing]);
 
@@ -168,14 +127,6 @@ export function SheetHeader({ title, description, children }: SheetHeaderProps):
 
 const styles = StyleSheet.create({
   closing: { pointerEvents: 'none' },
-  handle: {
-    height: 32,
-    paddingTop: 10,
-    alignItems: 'center',
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-  },
-  handleIndicator: { width: 36, height: 5, borderRadius: RADIUS.pill },
-  content: { paddingHorizontal: 20, gap: 16 },
+  backdrop: { backgroundColor: 'black' },
   header: { gap: 8 },
 });

@@ -55,5 +55,5 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 export const SPACING = { screenMargin: 16, cardPadding: 16, cardGap: 12 } as const;
 export const RADIUS = { card: 20, button: 16, field: 14, sheet: 28, pill: 999 } as const;
 export const OPACITY = { disabled: 0.4, dimmed: 0.5, pressed: 0.6 } as const;
-export const DURATION_MS = { press: 150, slide: 220, bar: 400, flash: 500 } as const;
+export const DURATION_MS = { press: 150, slide: 220, sheet: 280, bar: 400, flash: 500 } as const;
 export const MIN_TOUCH_SIZE = 44;

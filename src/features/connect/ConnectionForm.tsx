@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
@@ -15,6 +14,7 @@ import { engineUrlSchema } from '@/model/engineUrl';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { AdvancedSection } from './AdvancedSection';
+import { createFormResolver } from './createFormResolver';
 import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { FailureNotice } from './FailureNotice';
 import { FormField } from './FormField';
@@ -50,7 +50,7 @@ export function ConnectionForm({
     values: restoredValues,
     // Restored values still count as unsaved changes.
     resetOptions: { keepDefaultValues: true },
-    resolver: zodResolver(createConnectionFormSchema(saved)),
+    resolver: createFormResolver(createConnectionFormSchema(saved)),
   });
   const { control, handleSubmit, setFocus, subscribe } = form;
   const { isPending, failure, startTest, resetTest } = useConnectionTest();
