@@ -1,6 +1,4 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useScrollToTop } from 'expo-router';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { List } from '@/model/list';
 import type { EngineQuery } from '@/queries/useEngineQuery';
@@ -10,18 +8,12 @@ import { OPACITY, SPACING } from '@/ui/tokens';
 import { InvalidRowsNotice } from './EngineErrorViews';
 import { QueryPlaceholder, StaleDataNotice } from './QueryContent';
 import { ScreenScrollView } from './ScreenScrollView';
-import { useBottomPadding } from './useBottomPadding';
-import { useRefreshControl } from './useRefreshControl';
+import { VirtualList, type VirtualListProps } from './VirtualList';
 
-const DRAW_DISTANCE = 250;
-/** By default FlashList fills its first screen two rows at a time, with a layout pass for each pair. */
-const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 12 };
-
-interface QueryListProps<Row> extends Omit<FlashListProps<Row>, 'data' | 'keyExtractor'> {
+interface QueryListProps<Row> extends VirtualListProps<Row> {
   query: EngineQuery<List<unknown>>;
   /** What the query reads, such as "Positions". */
   subject: string;
-  rows: readonly Row[];
   /** Scrolls with the rows, and is shown only when the query has data. */
   header?: ReactNode;
   /** Shown after the rows, or after the empty state. */
@@ -31,11 +23,7 @@ interface QueryListProps<Row> extends Omit<FlashListProps<Row>, 'data' | 'keyExt
   emptyState: ReactNode;
 }
 
-function getRowKey(row: { key: string }): string {
-  return row.key;
-}
-
-/** A virtualized list with the states of `QueryContent`, pull to refresh and scroll to top. */
+/** A `VirtualList` with the states of `QueryContent`. */
 export function QueryList<Row extends { key: string }>({
   query,
   subject,
@@ -46,10 +34,6 @@ export function QueryList<Row extends { key: string }>({
   emptyState,
   ...listProps
 }: QueryListProps<Row>): ReactElement {
-  const listRef = useRef<FlashListRef<Row>>(null);
-  useScrollToTop(listRef);
-  const refreshControl = useRefreshControl();
-  const paddingBottom = useBottomPadding();
   const { data: list, isPreviousData } = query;
 
   const listHeader = list && (
@@ -64,18 +48,10 @@ export function QueryList<Row extends { key: string }>({
     <MutedContext value={query.staleDataTime !== null}>
       <View aria-busy={isPreviousData} style={[layoutStyles.fill, isPreviousData && styles.dimmed]}>
         {list && rows.length > 0 ? (
-          <FlashList
-            ref={listRef}
-            data={rows}
-            keyExtractor={getRowKey}
+          <VirtualList
+            rows={rows}
             ListHeaderComponent={listHeader}
             ListFooterComponent={footer}
-            refreshControl={refreshControl}
-            drawDistance={DRAW_DISTANCE}
-            overrideProps={FIRST_RENDER_OPTIONS}
-            keyboardDismissMode="on-drag"
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom }]}
             {...listProps}
           />
         ) : (
@@ -95,7 +71,6 @@ export function QueryList<Row extends { key: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.screenMargin },
   header: { gap: SPACING.cardGap },
   dimmed: { opacity: OPACITY.dimmed },
 });

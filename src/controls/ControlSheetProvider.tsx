@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Sheet } from '@/ui/Sheet';
+import { SheetPreloader } from '@/ui/SheetPreloader';
 import { useFlattenRun, useIsActionPending } from './ControllerProvider';
 import { ACTION_LABELS } from './controlMessages';
 import { FlattenProgressContent } from './flatten/FlattenProgressContent';
@@ -52,6 +53,7 @@ export function ControlSheetProvider({ children }: { children: ReactNode }): Rea
   return (
     <OpenSheetContext value={openSheet}>
       {children}
+      <SheetPreloader />
       <Sheet
         isOpen={isOpen}
         onClose={closeSheet}
