@@ -2,7 +2,7 @@ import type { AuthenticationResult } from '@/services/Services';
 
 type AuthenticationFailure = Exclude<AuthenticationResult, 'success'>;
 
-interface FailureDescription {
+export interface FailureDescription {
   /** A lower-case clause, such as "authentication canceled". */
   cause: string;
   help?: string;

@@ -1,11 +1,12 @@
-import { describeAuthenticationFailure } from '@/components/describeAuthenticationFailure';
-import { truncateText } from '@/format/text';
+import {
+  describeAuthenticationFailure,
+  type FailureDescription,
+} from '@/components/describeAuthenticationFailure';
 import type { ControlAction } from '@/model/control';
 import type { Message } from '@/ui/toast';
 import type { NotSentReason } from './checkConfirmation';
 import type { ControlRequest } from './ControlRequest';
 
-const MAX_MESSAGE_LENGTH = 300;
 const MAX_LISTED_SYMBOL_COUNT = 12;
 
 export const ACTION_LABELS: Record<ControlAction, string> = {
@@ -26,7 +27,7 @@ const REQUEST_NAMES: Record<ControlAction, string> = {
 
 export function describeRequest({ action, status, message }: ControlRequest): Message {
   const name = REQUEST_NAMES[action];
-  const detail = message ? truncateText(message, MAX_MESSAGE_LENGTH) : undefined;
+  const detail = message ?? undefined;
   switch (status) {
     case 'pending':
       return { tone: 'accent', title: `${name} pending` };
@@ -47,7 +48,7 @@ export function describeRequest({ action, status, message }: ControlRequest): Me
   }
 }
 
-function getNotSentCause(reason: NotSentReason): { cause: string; help?: string } {
+function getNotSentCause(reason: NotSentReason): FailureDescription {
   switch (reason) {
     case 'offline':
       return { cause: 'the phone is offline' };

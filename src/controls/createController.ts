@@ -19,7 +19,7 @@ import { waitForStop } from './waitForStop';
 
 const DEMO_PENDING_MS = 700;
 
-export interface ControllerState {
+interface ControllerState {
   /** Confirmed, and being checked or awaiting a response. */
   pendingActions: readonly ControlAction[];
   /** The request that was sent last. */

@@ -53,6 +53,11 @@ export function formatQuantity(value: number | null): string {
   return formatNumber(value, { minDecimals: 0, maxDecimals: 9 });
 }
 
+/** For an engine's figure whose unit, percent or fraction, is unknown. */
+export function formatUnitless(value: number): string {
+  return formatNumber(value, { minDecimals: 0, maxDecimals: 4 });
+}
+
 export function formatPercent(percent: number | null, decimals = 1): string {
   return formatNumber(percent, { minDecimals: decimals, maxDecimals: decimals, suffix: '%' });
 }

@@ -47,8 +47,8 @@ export const textSchema = z.string('text');
 
 export const nameSchema = z.string('text').trim().min(1, 'text that is not empty');
 
-/** Text that engines also send as a number: an id, a cursor or a version. */
-export const idSchema = z.preprocess(
+/** Text that engines also send as a number: an id, a cursor, a version or a check's value. */
+export const textOrNumberSchema = z.preprocess(
   (value) => (typeof value === 'number' ? String(value) : value),
   z.string('text or a number'),
 );

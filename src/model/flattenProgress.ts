@@ -1,5 +1,5 @@
 import type { List } from './list';
-import { isWorkingOrder, type Order } from './order';
+import { getWorkingOrderSymbols, type Order } from './order';
 import type { Position } from './position';
 
 /** The responses of one check, all read after the flatten was sent. */
@@ -50,9 +50,7 @@ export function updateFlattenProgress(
   snapshot: FlattenSnapshot,
 ): FlattenProgress {
   const openQuantities = sumQuantitiesBySymbol(snapshot.positions.items);
-  const workingSymbols = new Set(
-    snapshot.openOrders.items.filter(isWorkingOrder).map((order) => order.symbol),
-  );
+  const workingSymbols = getWorkingOrderSymbols(snapshot.openOrders.items);
   const rejectedSymbols = new Set(snapshot.rejectedOrders.map((order) => order.symbol));
   const totalQuantities = new Map(
     previous.symbols.map(({ symbol, totalQty }) => [symbol, totalQty]),

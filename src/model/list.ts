@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { createArraySchema, createOptionalSchema, idSchema } from './fields';
+import { createArraySchema, createOptionalSchema, textOrNumberSchema } from './fields';
 import { validateValue, type Problem, type ValidationResult } from './validation';
 
 const MAX_PROBLEM_COUNT = 20;
@@ -24,11 +24,16 @@ export interface Keyed<Item> {
 const rowsSchema = createArraySchema(z.unknown());
 const pageEnvelopeSchema = z.object({
   items: rowsSchema,
-  nextCursor: createOptionalSchema(idSchema),
+  nextCursor: createOptionalSchema(textOrNumberSchema),
 });
 
 export function createList<Item>(items: Item[]): List<Item> {
   return { items, invalidCount: 0, problems: [] };
+}
+
+/** Includes the unreadable rows: each is still a position or an order at the broker. */
+export function countRows({ items, invalidCount }: List<unknown>): number {
+  return items.length + invalidCount;
 }
 
 function validateRows<Item>(

@@ -3,7 +3,7 @@ import {
   createEnumSchema,
   createOpenEnumSchema,
   createOptionalSchema,
-  idSchema,
+  textOrNumberSchema,
   textSchema,
   timestampSchema,
 } from './fields';
@@ -12,7 +12,7 @@ export const LOG_LEVELS = ['info', 'warn', 'error'] as const;
 export const LOG_CATEGORIES = ['scan', 'order', 'risk', 'control', 'system'] as const;
 
 export const logEntrySchema = z.object({
-  id: idSchema,
+  id: textOrNumberSchema,
   ts: timestampSchema,
   // The aliases are the level names of Python's logging, loguru, Go's loggers and syslog.
   level: createEnumSchema(LOG_LEVELS, {

@@ -3,9 +3,9 @@ import { getMagnitude } from './arithmetic';
 import {
   createOpenEnumSchema,
   createOptionalSchema,
-  idSchema,
   nameSchema,
   nullableAmountSchema,
+  textOrNumberSchema,
   timestampSchema,
 } from './fields';
 import { assignUniqueKeys, type Keyed } from './list';
@@ -14,7 +14,7 @@ const optionalPriceSchema = createOptionalSchema(nullableAmountSchema);
 
 export const orderSchema = z
   .object({
-    id: idSchema,
+    id: textOrNumberSchema,
     symbol: nameSchema,
     side: createOpenEnumSchema(['buy', 'sell']),
     type: createOpenEnumSchema(['market', 'limit', 'stop', 'stop_limit']),
@@ -55,6 +55,10 @@ const TERMINAL_STATUSES = [
 /** An unknown status counts as working: the order may still fill. */
 export function isWorkingOrder(order: Order): boolean {
   return !TERMINAL_STATUSES.includes(order.status);
+}
+
+export function getWorkingOrderSymbols(orders: readonly Order[]): Set<string> {
+  return new Set(orders.filter(isWorkingOrder).map((order) => order.symbol));
 }
 
 /**

@@ -7,7 +7,8 @@ export type PositionSort = (typeof POSITION_SORTS)[number];
 
 /** `localeCompare` is slow on Hermes, and symbols need no collation. */
 function compareText(a: string, b: string): number {
-  return Number(a > b) - Number(a < b);
+  if (a === b) return 0;
+  return a < b ? -1 : 1;
 }
 
 /** An unknown amount is last in both directions. */

@@ -1,5 +1,5 @@
 import { sumValues } from './arithmetic';
-import type { List } from './list';
+import { countRows, type List } from './list';
 import type { Position } from './position';
 
 export interface Total {
@@ -16,12 +16,7 @@ export function sumPositions(
   const values = positions.items
     .map((position) => position[field])
     .filter((value) => value !== null);
-  const missingCount = positions.items.length - values.length + positions.invalidCount;
+  const missingCount = countRows(positions) - values.length;
   const isUnknown = values.length === 0 && missingCount > 0;
   return { value: isUnknown ? null : sumValues(values), missingCount };
-}
-
-/** Includes unreadable rows: each is a position at the broker. */
-export function countPositions(positions: List<Position>): number {
-  return positions.items.length + positions.invalidCount;
 }

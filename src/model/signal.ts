@@ -5,8 +5,8 @@ import {
   createNumberSchema,
   createOpenEnumSchema,
   createOptionalSchema,
-  idSchema,
   nameSchema,
+  textOrNumberSchema,
   textSchema,
   timestampSchema,
 } from './fields';
@@ -19,12 +19,12 @@ const CONFIDENCE_RANGE = 'a number from 0 to 100';
 export const checkSchema = z.object({
   key: createOpenEnumSchema(CHECK_KEYS),
   result: createEnumSchema(['pass', 'fail', 'na']),
-  value: createOptionalSchema(idSchema),
+  value: createOptionalSchema(textOrNumberSchema),
   note: createOptionalSchema(textSchema),
 });
 
 export const signalSchema = z.object({
-  id: idSchema,
+  id: textOrNumberSchema,
   symbol: nameSchema,
   action: createEnumSchema(SIGNAL_ACTIONS),
   confidence: createNumberSchema(

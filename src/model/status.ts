@@ -1,12 +1,17 @@
 import * as z from 'zod';
-import { createEnumSchema, idSchema, optionalTimestampSchema, timestampSchema } from './fields';
+import {
+  createEnumSchema,
+  optionalTimestampSchema,
+  textOrNumberSchema,
+  timestampSchema,
+} from './fields';
 
 export const statusSchema = z.object({
   state: createEnumSchema(['running', 'stopped', 'scanning', 'error']),
   mode: createEnumSchema(['paper', 'live']),
   // Only the literal `true` permits live trading; "true" and 1 do not.
   liveAllowedByBackend: z.preprocess((value) => value === true, z.boolean()).default(false),
-  version: idSchema,
+  version: textOrNumberSchema,
   lastScanAt: optionalTimestampSchema,
   nextScanAt: optionalTimestampSchema,
   serverTime: timestampSchema,

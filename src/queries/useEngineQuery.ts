@@ -60,8 +60,11 @@ export function useEngineQuery<Data>(
   const refreshIntervalMs = useRefreshIntervalMs();
   const intervalMs = customIntervalMs ?? refreshIntervalMs;
 
-  const shouldRefetch = ({ state }: { state: QueryState }): 'always' | false =>
-    !isPollingPaused(session.polling.getState()) && isRefetchDue(state, intervalMs) && 'always';
+  const shouldRefetch = (state: QueryState): boolean =>
+    !isPollingPaused(session.polling.getState()) && isRefetchDue(state, intervalMs);
+  // `true` would refetch only data that is already stale.
+  const getRefetchMode = ({ state }: { state: QueryState }): 'always' | false =>
+    shouldRefetch(state) ? 'always' : false;
 
   const query = useQuery({
     ...definition,
@@ -71,9 +74,9 @@ export function useEngineQuery<Data>(
     // Offline, the new filter's data never arrives, so the previous filter's must not remain.
     placeholderData: isOffline ? undefined : keepPreviousData,
     refetchInterval: ({ state }) => getPollDelayMs(polling, state.error, intervalMs),
-    refetchOnMount: shouldRefetch,
-    refetchOnWindowFocus: shouldRefetch,
-    refetchOnReconnect: shouldRefetch,
+    refetchOnMount: getRefetchMode,
+    refetchOnWindowFocus: getRefetchMode,
+    refetchOnReconnect: getRefetchMode,
     retryOnMount: !polling.isTokenRejected,
     notifyOnChangeProps: ['data', 'error', 'isStale', 'isPlaceholderData'],
   });
@@ -82,7 +85,7 @@ export function useEngineQuery<Data>(
   // `refetchOnMount` does not apply when a mounted screen enables a query or changes its key.
   const refetchIfDue = useEffectEvent(() => {
     const state = session.queryClient.getQueryState(definition.queryKey);
-    if (isFocused && state?.fetchStatus === 'idle' && shouldRefetch({ state })) void refetchQuery();
+    if (isFocused && state?.fetchStatus === 'idle' && shouldRefetch(state)) void refetchQuery();
   });
   const queryHash = hashKey(definition.queryKey);
   useEffect(() => {

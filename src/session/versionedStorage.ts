@@ -11,5 +11,6 @@ export function encodeRecord(data: unknown): string {
 /** Returns null when `text` is not a valid record of the current format version. */
 export function decodeRecord<Data>(text: string, schema: z.ZodType<Data>): Data | null {
   const recordSchema = z.object({ version: z.literal(FORMAT_VERSION), data: schema });
-  return recordSchema.safeParse(parseJson(text)).data?.data ?? null;
+  const record = recordSchema.safeParse(parseJson(text)).data;
+  return record?.data ?? null;
 }

@@ -1,6 +1,6 @@
 import { parseResponse } from '@/engine/endpoints';
+import { countRows } from '@/model/list';
 import { assignOrderKeys } from '@/model/order';
-import { countPositions } from '@/model/positionTotals';
 import {
   createAccount,
   createLogEntry,
@@ -122,7 +122,7 @@ describe('malformed data', () => {
   });
 
   test('an unreadable position is counted as open', () => {
-    expect(countPositions(parseResponse('positions', positions))).toBe(3);
+    expect(countRows(parseResponse('positions', positions))).toBe(3);
   });
 
   test('every unreadable row is counted, but only the first are described', () => {

@@ -5,9 +5,8 @@ import { ModeChip } from '@/components/ModeChip';
 import { PositionTotals } from '@/components/PositionTotals';
 import { formatCount } from '@/format/numbers';
 import { formatTimestamp } from '@/format/time';
-import type { List } from '@/model/list';
+import { countRows, type List } from '@/model/list';
 import type { Position } from '@/model/position';
-import { countPositions } from '@/model/positionTotals';
 import { isEngineActive } from '@/model/controlRules';
 import { useFreshStatus, useStatus } from '@/queries/engineQueries';
 import { useIsEngineOffline, type EngineQuery } from '@/queries/useEngineQuery';
@@ -34,7 +33,7 @@ function describePositions(
   today: number,
 ): string {
   if (!positions) return 'Position count unknown. Checking…';
-  const count = formatCount(countPositions(positions), 'position');
+  const count = formatCount(countRows(positions), 'position');
   const parts = [
     staleDataTime !== null && `Last known at ${formatTimestamp(staleDataTime, today)}: ${count}`,
     formatSymbolList(positions.items),
@@ -74,7 +73,7 @@ export function FlattenSheetContent(sheetProps: ConfirmationSheetProps): ReactEl
   const isKnownRunning = freshStatus !== null && isEngineActive(freshStatus);
   const subject =
     positions.isFresh && positions.data
-      ? formatCount(countPositions(positions.data), 'position')
+      ? formatCount(countRows(positions.data), 'position')
       : 'all positions';
 
   return (

@@ -1,6 +1,6 @@
 import type { EngineClient } from '@/engine/EngineClient';
 import type { FlattenSnapshot } from '@/model/flattenProgress';
-import { isWorkingOrder } from '@/model/order';
+import { getWorkingOrderSymbols } from '@/model/order';
 import { readCurrentStatus } from '@/queries/readCurrentStatus';
 import { useEngineQuery } from '@/queries/useEngineQuery';
 import { useSession } from '@/session/SessionContext';
@@ -20,9 +20,7 @@ async function readSnapshot(
   const openOrders = await client.getOrders('open', abortSignal);
   const positions = await client.getPositions(abortSignal);
 
-  const workingSymbols = new Set(
-    openOrders.items.filter(isWorkingOrder).map((order) => order.symbol),
-  );
+  const workingSymbols = getWorkingOrderSymbols(openOrders.items);
   const isEveryPositionClosing = positions.items.every(({ symbol }) => workingSymbols.has(symbol));
   // The order history only explains a position that remains open, so its failure is not an error.
   const allOrders = isEveryPositionClosing

@@ -2,7 +2,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { formatCount } from '@/format/numbers';
-import { countPositions } from '@/model/positionTotals';
+import { countRows } from '@/model/list';
 import { Notice } from '@/ui/Notice';
 import { formatSymbolList } from '../controlMessages';
 import { useCurrentPositions } from './useCurrentPositions';
@@ -10,7 +10,7 @@ import { useCurrentPositions } from './useCurrentPositions';
 /** Names the positions that remain open at the broker after the engine stops managing them. */
 export function UnmanagedPositionsNotice(): ReactElement {
   const { data: positions, error, isFresh } = useCurrentPositions();
-  const positionCount = positions ? countPositions(positions) : 0;
+  const positionCount = positions ? countRows(positions) : 0;
 
   if (isFresh && positionCount === 0) {
     return (

@@ -37,7 +37,10 @@ export function useConfirmation(
   if (acknowledgedMode === null && mode !== null) setAcknowledgedMode(mode);
 
   const [abortController] = useState(() => new AbortController());
-  useEffect(() => (isOpen ? () => abortController.abort() : undefined), [isOpen, abortController]);
+  useEffect(() => {
+    if (!isOpen) return;
+    return () => abortController.abort();
+  }, [isOpen, abortController]);
 
   const confirm: SheetConfirmation['confirm'] = async (options) => {
     const abortSignal = abortController.signal;

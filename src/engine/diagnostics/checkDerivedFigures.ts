@@ -19,7 +19,10 @@ function getPerformanceFigures(stats: PerformanceStats): FigureEntry[] {
   const winRate = checkWinRate(stats);
   return [
     // The check's result is in percent, and the API's unit is a fraction.
-    ['/performance winRate', { ...winRate, value: winRate.value && winRate.value / 100 }],
+    [
+      '/performance winRate',
+      { ...winRate, value: winRate.value === null ? null : winRate.value / 100 },
+    ],
     ['/performance profitFactor', checkProfitFactor(stats)],
     ['/performance expectancy', checkExpectancy(stats)],
   ];

@@ -11,12 +11,12 @@ import type { CheckOutcome, CheckResult, Report } from './report';
 import { sendProbe, type EndpointProbes, type ProbeTarget } from './sendProbe';
 import { checkClock, checkTimeOffsets } from './timeChecks';
 
-interface Check extends Pick<CheckResult, 'section' | 'title'> {
+interface CheckDefinition extends Pick<CheckResult, 'section' | 'title'> {
   run: (probes: EndpointProbes, target: ProbeTarget) => CheckOutcome | Promise<CheckOutcome>;
 }
 
 /** Each adds its probe to `probes`, which the behavior checks then read. */
-const ENDPOINT_CHECKS = READ_ENDPOINTS.map((endpoint): Check => ({
+const ENDPOINT_CHECKS = READ_ENDPOINTS.map((endpoint): CheckDefinition => ({
   section: 'Endpoints',
   title: `/${endpoint}`,
   async run(probes, target) {
@@ -26,7 +26,7 @@ const ENDPOINT_CHECKS = READ_ENDPOINTS.map((endpoint): Check => ({
   },
 }));
 
-const CHECKS: Check[] = [
+const CHECKS: CheckDefinition[] = [
   ...ENDPOINT_CHECKS,
   { section: 'Behavior', title: 'Token', run: checkAuthentication },
   { section: 'Behavior', title: 'Caching', run: checkCaching },

@@ -22,11 +22,11 @@ import {
 /** Valid as a symbol and as a search text, and unlikely to match a row. */
 const UNMATCHED_TEXT = 'ZZZZ';
 
-type ListEndpoint = 'orders' | 'signals' | 'logs';
+type FilterableEndpoint = 'orders' | 'signals' | 'logs';
 type FilterTest = (target: ProbeTarget) => Promise<Problem[]>;
 
 /** Returns null if `query` excludes no row of `unfiltered`, since its response would prove nothing. */
-function createFilterTest<Endpoint extends ListEndpoint>(
+function createFilterTest<Endpoint extends FilterableEndpoint>(
   unfiltered: Probe<Endpoint> | undefined,
   query: HttpRequest['query'],
   matchesQuery: (item: EndpointModels[Endpoint]['items'][number]) => boolean,

@@ -1,5 +1,6 @@
 import { formatCount } from '@/format/numbers';
 import { truncateText } from '@/format/text';
+import { countRows } from '@/model/list';
 import { describeEngineError } from '../describeEngineError';
 import type { EndpointModels, ReadEndpoint } from '../endpoints';
 import { toEngineError, type EngineError } from '../EngineError';
@@ -33,7 +34,7 @@ function describeModel<Endpoint extends ReadEndpoint>(
   model: EndpointModels[Endpoint],
 ): CheckOutcome {
   if ('invalidCount' in model && model.invalidCount > 0) {
-    const rowCount = formatCount(model.items.length + model.invalidCount, 'row');
+    const rowCount = formatCount(countRows(model), 'row');
     const summary = `${model.invalidCount} of ${rowCount} could not be read`;
     return { status: 'failed', summary, problems: model.problems };
   }

@@ -1,8 +1,7 @@
 import { parseResponse, type EndpointModels, type ReadEndpoint } from '../endpoints';
 import type { EngineClient } from '../EngineClient';
 import { CONTROL_TIMEOUT_MS, READ_TIMEOUT_MS } from '../limits';
-import { findEngineMessage } from './httpErrors';
-import { redactSecrets } from './redactSecrets';
+import { readEngineMessage } from './readEngineMessage';
 import { sendRequest, type HttpRequest, type HttpTarget } from './sendRequest';
 
 export function createHttpClient(target: HttpTarget): EngineClient {
@@ -33,8 +32,7 @@ export function createHttpClient(target: HttpTarget): EngineClient {
         timeoutMs: CONTROL_TIMEOUT_MS,
       });
       const { status } = parseResponse('control', json);
-      const message = findEngineMessage(json);
-      return { status, message: message ? redactSecrets(message, target.credentials) : null };
+      return { status, message: readEngineMessage(json, target.credentials) ?? null };
     },
   };
 }

@@ -1,18 +1,5 @@
-import { truncateText } from '@/format/text';
 import { parseTimestamp } from '@/model/timestamps';
-import { getValueAtPath } from '@/model/validation';
 import { EngineError, type EngineErrorKind } from '../EngineError';
-
-const MAX_MESSAGE_LENGTH = 300;
-const MESSAGE_PATHS = [
-  ['message'],
-  ['detail'],
-  ['error'],
-  ['detail', 'message'],
-  ['error', 'message'],
-  // FastAPI's validation error.
-  ['detail', 0, 'msg'],
-];
 
 function getErrorKind(httpStatus: number): EngineErrorKind {
   if (httpStatus === 401) return 'unauthorized';
@@ -34,19 +21,13 @@ function parseRetryAfterMs(headers: Headers): number | undefined {
   return retryTime ? Math.max(retryTime.epochMs - serverTime, 0) : undefined;
 }
 
-export function findEngineMessage(body: unknown): string | undefined {
-  return MESSAGE_PATHS.map((path) => getValueAtPath(body, path)).find(
-    (value): value is string => typeof value === 'string' && value !== '',
-  );
-}
-
 export function createHttpError(
   { status, headers }: Pick<Response, 'status' | 'headers'>,
   engineMessage?: string,
 ): EngineError {
   return new EngineError(getErrorKind(status), {
     httpStatus: status,
-    engineMessage: engineMessage && truncateText(engineMessage, MAX_MESSAGE_LENGTH),
+    engineMessage,
     retryAfterMs: status === 429 ? parseRetryAfterMs(headers) : undefined,
   });
 }

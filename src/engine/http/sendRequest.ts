@@ -1,8 +1,9 @@
 import type { Credentials } from '@/model/connection';
 import { EngineError, toEngineError } from '../EngineError';
 import { MAX_RESPONSE_MEGABYTES } from '../limits';
-import { createHttpError, findEngineMessage } from './httpErrors';
+import { createHttpError } from './httpErrors';
 import { parseJson } from './parseJson';
+import { readEngineMessage } from './readEngineMessage';
 import { redactSecrets } from './redactSecrets';
 
 const MAX_RESPONSE_BYTES = MAX_RESPONSE_MEGABYTES * 1_000_000;
@@ -78,8 +79,7 @@ async function readBodyText(response: FetchResponse): Promise<string | null> {
 async function readJson(response: FetchResponse, credentials: Credentials): Promise<JsonResponse> {
   const text = await readBodyText(response);
   if (!response.ok) {
-    const message = findEngineMessage(parseJson(text ?? ''));
-    throw createHttpError(response, message && redactSecrets(message, credentials));
+    throw createHttpError(response, readEngineMessage(parseJson(text ?? ''), credentials));
   }
   if (text === null) throw new EngineError('tooLarge');
   // Content-Type proves nothing: Flask labels the output of `json.dumps` as text/html.

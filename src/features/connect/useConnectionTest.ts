@@ -40,7 +40,11 @@ export function useConnectionTest(): ConnectionTest {
     setState(IDLE_STATE);
   }
 
-  useEffect(() => (isScreenFocused ? resetTest : undefined), [isScreenFocused]);
+  // Leaving the screen aborts the test.
+  useEffect(() => {
+    if (!isScreenFocused) return;
+    return () => resetTest();
+  }, [isScreenFocused]);
 
   function reportFailure(failure: ConnectFailure): void {
     setState({ isPending: false, failure });

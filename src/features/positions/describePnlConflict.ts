@@ -1,7 +1,6 @@
-import { formatNumber } from '@/format/numbers';
+import { formatUnitless } from '@/format/numbers';
 
-/** The note on a recomputed P/L percent. `engineValue` has no unit, because its unit is unknown. */
+/** The note on a recomputed P/L percent. */
 export function describePnlConflict(engineValue: number): string {
-  const value = formatNumber(engineValue, { minDecimals: 0, maxDecimals: 4 });
-  return `Percent recomputed from prices. Engine reports ${value}`;
+  return `Percent recomputed from prices. Engine reports ${formatUnitless(engineValue)}`;
 }

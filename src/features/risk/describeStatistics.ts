@@ -1,5 +1,5 @@
 import type { AmountFormat } from '@/components/AmountFormat';
-import { formatDecimal, formatNumber, formatPercent } from '@/format/numbers';
+import { formatDecimal, formatPercent, formatUnitless } from '@/format/numbers';
 import {
   checkExpectancy,
   checkProfitFactor,
@@ -26,11 +26,6 @@ interface Statistic {
   note?: string;
 }
 
-/** Has no unit, because the unit of a value that disagrees is unknown. */
-function formatRawRatio(value: number): string {
-  return formatNumber(value, { minDecimals: 0, maxDecimals: 4 });
-}
-
 function describeConflict(
   { conflictingValue }: CheckedFigure,
   formatValue: (value: number) => string,
@@ -55,11 +50,11 @@ export function describeStatistics(
   return {
     'Win rate': {
       value: formatPercent(winRate.value, winRate.value === 100 ? 0 : 1),
-      note: describeConflict(winRate, formatRawRatio),
+      note: describeConflict(winRate, formatUnitless),
     },
     'Profit factor': {
       value: formatDecimal(profitFactor.value, 2),
-      note: describeConflict(profitFactor, formatRawRatio),
+      note: describeConflict(profitFactor, formatUnitless),
     },
     Expectancy: { ...describePnl(expectancy.value), note: describeConflict(expectancy, formatPnl) },
     'Avg winner': describePnl(getAverageWinner(stats)),

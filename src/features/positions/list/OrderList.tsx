@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { QueryList } from '@/components/QueryList';
 import { formatCount } from '@/format/numbers';
 import type { OrderFilter } from '@/model/filters';
-import type { List } from '@/model/list';
+import { countRows, type List } from '@/model/list';
 import { assignOrderKeys, type Order } from '@/model/order';
 import type { EngineQuery } from '@/queries/useEngineQuery';
 import { Divider } from '@/ui/Divider';
@@ -63,7 +63,7 @@ export function OrderList({ orders, filter, onFilterChange }: OrderListProps): R
         />
         {list && !isPreviousData && (
           <Text variant="caption" tone="secondary" isTabular>
-            {formatCount(list.items.length + list.invalidCount, 'order')}
+            {formatCount(countRows(list), 'order')}
           </Text>
         )}
       </View>

@@ -6,11 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { PositionTotals } from '@/components/PositionTotals';
 import { QueryList } from '@/components/QueryList';
 import { formatDecimal } from '@/format/numbers';
-import type { Keyed, List } from '@/model/list';
+import { countRows, type Keyed, type List } from '@/model/list';
 import type { Position } from '@/model/position';
 import { assignPositionKeys } from '@/model/positionKeys';
 import { sortPositions } from '@/model/positionSort';
-import { countPositions } from '@/model/positionTotals';
 import type { EngineQuery } from '@/queries/useEngineQuery';
 import { Card } from '@/ui/Card';
 import { Divider } from '@/ui/Divider';
@@ -39,7 +38,7 @@ function ListHeader({ list, ...sortProps }: SortProps & { list: List<Position> }
       </Card>
       <View style={[layoutStyles.spreadRow, styles.sortRow]}>
         <Text variant="caption" tone="secondary" isTabular>
-          {formatDecimal(countPositions(list), 0)} open
+          {formatDecimal(countRows(list), 0)} open
         </Text>
         <SortButton {...sortProps} />
       </View>
@@ -82,9 +81,7 @@ export function PositionList({ positions, sort, onSortChange }: PositionListProp
       maintainVisibleContentPosition={{ disabled: true }}
       header={
         list &&
-        countPositions(list) > 0 && (
-          <ListHeader list={list} sort={sort} onSortChange={onSortChange} />
-        )
+        countRows(list) > 0 && <ListHeader list={list} sort={sort} onSortChange={onSortChange} />
       }
       skeleton={<ListSkeleton />}
       emptyState={
