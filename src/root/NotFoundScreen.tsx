@@ -3,16 +3,19 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
 import { Button } from '@/ui/Button';
 import { MessageScreen } from '@/ui/MessageScreen';
+import { DemoBanner } from './DemoBanner';
 
 export function NotFoundScreen(): ReactElement {
   const router = useRouter();
   return (
-    <MessageScreen
-      icon={Unlink}
-      title="Screen not found"
-      help="This link doesn’t lead to any screen in the app. Nothing was sent to your engine."
-    >
-      <Button label="Back to the app" onPress={() => router.dismissTo('/')} />
-    </MessageScreen>
+    <DemoBanner>
+      <MessageScreen
+        icon={Unlink}
+        title="Screen not found"
+        help="This link doesn’t lead to any screen in the app. Nothing was sent to your engine."
+      >
+        <Button label="Back to the app" onPress={() => router.dismissTo('/')} />
+      </MessageScreen>
+    </DemoBanner>
   );
 }
