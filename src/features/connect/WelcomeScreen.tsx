@@ -2,24 +2,16 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { showStorageFailure } from '@/components/showStorageFailure';
 import { useSessionActions } from '@/session/SessionContext';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { showToast } from '@/ui/toast';
 import { useIsTextLarge } from '@/ui/useIsTextLarge';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
 /** In a shorter window, the display-size headline would push the disclaimer off the screen. */
 const MIN_DISPLAY_WINDOW_HEIGHT = 640;
-
-function showDemoFailure(): void {
-  showToast({
-    tone: 'negative',
-    title: 'Couldn’t start the demo',
-    detail: 'This phone’s storage refused the change. Try again.',
-  });
-}
 
 export function WelcomeScreen(): ReactElement {
   const router = useRouter();
@@ -49,7 +41,9 @@ export function WelcomeScreen(): ReactElement {
             <Button
               label="Explore Demo"
               variant="secondary"
-              onPress={() => void enterDemo().catch(showDemoFailure)}
+              onPress={() =>
+                void enterDemo().catch(() => showStorageFailure('Couldn’t start the demo'))
+              }
             />
           </View>
           <Text variant="caption" tone="secondary">

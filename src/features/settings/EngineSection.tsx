@@ -6,12 +6,13 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { ForgetSheet } from '@/components/ForgetSheet';
+import { showStorageFailure } from '@/components/showStorageFailure';
+import { UNKNOWN_VALUE } from '@/format/numbers';
 import { truncateText } from '@/format/text';
 import { useStatus } from '@/queries/engineQueries';
 import { useSession, useSessionActions } from '@/session/SessionContext';
 import { ListRow } from '@/ui/ListRow';
 import { TextButton } from '@/ui/TextButton';
-import { showToast } from '@/ui/toast';
 import { EngineAddress, EngineSummary } from './EngineDetails';
 import { ListSection } from '@/ui/ListSection';
 
@@ -27,7 +28,7 @@ function ConnectionSection({ baseUrl }: { baseUrl: string }): ReactElement {
       <ListSection>
         <EngineSummary
           icon={Server}
-          detail={`Version ${truncateText(version ?? '—', MAX_VERSION_LENGTH)}`}
+          detail={`Version ${truncateText(version ?? UNKNOWN_VALUE, MAX_VERSION_LENGTH)}`}
         >
           <TextButton label="Edit" onPress={() => router.navigate('/edit-connection')} />
         </EngineSummary>
@@ -50,14 +51,6 @@ function ConnectionSection({ baseUrl }: { baseUrl: string }): ReactElement {
   );
 }
 
-function reportExitFailure(): void {
-  showToast({
-    tone: 'negative',
-    title: 'Couldn’t exit the demo',
-    detail: 'The phone’s storage could not be written.',
-  });
-}
-
 function DemoSection(): ReactElement {
   const { exitDemo } = useSessionActions();
   return (
@@ -68,7 +61,7 @@ function DemoSection(): ReactElement {
         label="Exit demo"
         tone="accent"
         hasChevron={false}
-        onPress={() => void exitDemo().catch(reportExitFailure)}
+        onPress={() => void exitDemo().catch(() => showStorageFailure('Couldn’t exit the demo'))}
       />
     </ListSection>
   );

@@ -15,27 +15,14 @@ export function LineChart(chart: ChartProps & { tone: Tone }): ReactElement {
   const option = createLineOption(values, color, useColors().textSecondary);
   const geometry = createLineGeometry(values, { width, height });
   const { min, max } = getValueRange(values);
+  const labelProps = { chart, geometry, minInset: SPACING.screenMargin };
 
   return (
     <>
       <LazyEChartsCanvas option={option} width={width} height={height} />
       <ChartDot {...geometry.getPosition(values.length - 1)} color={color} />
-      {min < max && (
-        <ExtremeLabel
-          kind="High"
-          chart={chart}
-          geometry={geometry}
-          minInset={SPACING.screenMargin}
-        />
-      )}
-      {min < max && (
-        <ExtremeLabel
-          kind="Low"
-          chart={chart}
-          geometry={geometry}
-          minInset={SPACING.screenMargin}
-        />
-      )}
+      {min < max && <ExtremeLabel kind="High" {...labelProps} />}
+      {min < max && <ExtremeLabel kind="Low" {...labelProps} />}
       <Scrubber
         geometry={geometry}
         scrubStore={scrubStore}

@@ -1,0 +1,5 @@
+import { showToast } from '@/ui/toast';
+
+export function showStorageFailure(title: string): void {
+  showToast({ tone: 'negative', title, detail: 'The phone’s storage could not be written.' });
+}
