@@ -3,8 +3,8 @@ import { queryKeys } from '@/session/queryKeys';
 import type { Session } from '@/session/Session';
 
 /**
- * Sends a new status request and caches its response. `fetchQuery` would not do: it joins a read
- * that started earlier, and resolves with the cached status if that read is canceled.
+ * Sends a new status request and caches its response. `queryClient.query` would join a read that
+ * started earlier, and resolve with the cached status if that read is canceled.
  */
 export async function readCurrentStatus(
   { client, queryClient }: Pick<Session, 'client' | 'queryClient'>,

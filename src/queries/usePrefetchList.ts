@@ -1,3 +1,4 @@
+import { noop } from '@tanstack/react-query';
 import { useSession } from '@/session/SessionContext';
 import { defineUnfilteredFeedQuery, LOGS_ENDPOINT, SIGNALS_ENDPOINT } from './feedEndpoints';
 import { isPollingPaused, isRefetchDue } from './pollingPolicy';
@@ -14,8 +15,9 @@ export function usePrefetchList(): (endpoint: ListEndpoint) => void {
 
   function prefetchQuery<Data>(definition: QueryDefinition<Data>): void {
     const state = session.queryClient.getQueryState(definition.queryKey);
-    if (!state || isRefetchDue(state, intervalMs))
-      void session.queryClient.prefetchQuery(definition);
+    if (state && !isRefetchDue(state, intervalMs)) return;
+    // The screen shows a failure, from the state of the query.
+    session.queryClient.query(definition).catch(noop);
   }
 
   return (endpoint) => {

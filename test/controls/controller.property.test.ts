@@ -1,3 +1,4 @@
+import { noop } from '@tanstack/react-query';
 import fc from 'fast-check';
 import { createController } from '@/controls/createController';
 import { CONTROL_ACTIONS } from '@/model/control';
@@ -104,7 +105,7 @@ async function runEvents(events, sessionKind = 'connected') {
     },
     wait: (durationMs) => jest.advanceTimersByTimeAsync(durationMs),
     closeSheet: () => confirmations.at(-1)?.sheet.abort(),
-    poll: () => void session.queryClient.prefetchQuery(defineStatusQuery(session.client)),
+    poll: () => void session.queryClient.query(defineStatusQuery(session.client)).catch(noop),
     biometrics: (result) => services.biometrics.result.setState(result),
     network: (state) => services.network.setState(state),
     mode: (mode) => (engine.data.status.mode = mode),

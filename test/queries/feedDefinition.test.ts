@@ -12,7 +12,7 @@ function createFeedReader() {
       accessors: { getKey: ({ id }) => String(id), getTime: ({ id }) => id },
       getPage: async () => ({ ...createList(ids.map((id) => ({ id }))), nextCursor: null }),
     });
-    await queryClient.fetchQuery(definition);
+    await queryClient.query(definition);
     return queryClient.getQueryData(definition.queryKey);
   };
 }

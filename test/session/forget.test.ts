@@ -1,3 +1,4 @@
+import { noop } from '@tanstack/react-query';
 import { queryKeys } from '@/session/queryKeys';
 import { createDeferred } from '@test/support/createDeferred';
 import {
@@ -34,10 +35,12 @@ test('turns off the app lock and keeps the other settings', async () => {
 test('does not store a response that arrives afterwards', async () => {
   const { storage, session, forget } = await loadConnectedStore();
   const response = createDeferred();
-  session.queryClient.prefetchQuery({
-    queryKey: queryKeys.account,
-    queryFn: () => response.promise,
-  });
+  session.queryClient
+    .query({
+      queryKey: queryKeys.account,
+      queryFn: () => response.promise,
+    })
+    .catch(noop);
   await forget();
   response.resolve(await session.client.getAccount());
   await jest.runAllTimersAsync();
