@@ -5,7 +5,7 @@ import { LOG_LEVELS } from '@/model/logEntry';
 import { SIGNAL_ACTIONS } from '@/model/signal';
 
 const DEFAULT_RANGE_DAYS = 30;
-const TIME_FIELD_PATTERN = /^(t|ts|asOf|serverTime|\w+At)$/;
+export const TIME_FIELD_PATTERN = /^(t|ts|asOf|serverTime|\w+At)$/;
 
 type Query = Partial<Record<string, string>>;
 

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, renderApp } from '@test/support/renderApp';
+import { advanceTime, getButton, renderApp } from '@test/support/renderApp';
+import { getStoredItems } from '@test/support/storedSession';
 
 describe('1. Fresh install', () => {
   test('Welcome shows Connect and Explore Demo', async () => {
     await renderApp({ session: 'none' });
-    expect(screen.getByRole('button', { name: 'Connect engine' })).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Explore Demo' })).toBeVisible();
+    expect(getButton('Connect engine')).toBeVisible();
+    expect(getButton('Explore Demo')).toBeVisible();
   });
 
   test('no figure is shown', async () => {
@@ -16,7 +17,7 @@ describe('1. Fresh install', () => {
   test('nothing is stored', async () => {
     const { services } = await renderApp({ session: 'none' });
     await advanceTime(10_000);
-    expect([...services.storage.items, ...services.secureStore.items]).toEqual([]);
+    expect(getStoredItems(services)).toEqual([]);
   });
 
   test('no request is sent', async () => {

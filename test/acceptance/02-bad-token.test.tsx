@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openConnectScreen, submitConnection } from '@test/support/connectionForm';
+import { getStoredItems } from '@test/support/storedSession';
 
 describe('2. Bad token', () => {
   test('"Token rejected" appears', async () => {
@@ -11,6 +12,6 @@ describe('2. Bad token', () => {
   test('nothing is saved', async () => {
     const { services } = await openConnectScreen();
     await submitConnection({ token: 'wrong-token' });
-    expect([...services.storage.items, ...services.secureStore.items]).toEqual([]);
+    expect(getStoredItems(services)).toEqual([]);
   });
 });

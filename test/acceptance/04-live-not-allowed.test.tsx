@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createMockEngine } from '@dev/mock-engine/createMockEngine';
-import { getButton } from '@test/support/controls';
-import { pressButton, renderApp } from '@test/support/renderApp';
+import { getButton, pressButton, renderApp } from '@test/support/renderApp';
 
 describe('4. Live not allowed', () => {
   test('Request live mode is disabled, with its reason', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createMockEngine } from '@dev/mock-engine/createMockEngine';
+import { confirmControl } from '@test/support/controls';
 import { advanceTime, pressButton, renderApp } from '@test/support/renderApp';
 import { getSentControls } from '@test/support/requests';
 
@@ -7,8 +8,7 @@ async function cancelLiveRequest() {
   const { engine, services } = await renderApp({ engine: createMockEngine({ liveAllowed: true }) });
   services.biometrics.result.setState('canceled');
   await pressButton('Settings');
-  await pressButton('Request live mode');
-  await pressButton('Use live mode');
+  await confirmControl('live');
   await advanceTime(20_000);
   return engine;
 }

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { LIGHT_COLORS } from '@/ui/tokens';
 import { createAccount } from '@test/support/builders';
-import { getButton } from '@test/support/controls';
-import { renderApp, setNetwork } from '@test/support/renderApp';
+import { getButton, renderApp, setNetwork } from '@test/support/renderApp';
 
 async function loadDashboardAndGoOffline() {
   const { services } = await renderApp({ responses: { account: createAccount() } });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { enterSearch, getRowTitles } from '@test/support/feeds';
+import { enterSearch } from '@test/support/feeds';
+import { getRowTitles } from '@test/support/listRows';
 import { openTab, renderApp } from '@test/support/renderApp';
 
 describe('9. Log search', () => {

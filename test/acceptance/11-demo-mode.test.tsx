@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { confirmControl, getButton } from '@test/support/controls';
-import { advanceTime, pressButton, relaunchApp, renderApp } from '@test/support/renderApp';
+import { confirmControl } from '@test/support/controls';
+import {
+  advanceTime,
+  getButton,
+  pressButton,
+  relaunchApp,
+  renderApp,
+} from '@test/support/renderApp';
 
 async function exploreDemo() {
   const { services } = await renderApp({ session: 'none' });

@@ -1,10 +1,9 @@
-import { getButton } from '@test/support/controls';
-import { advanceTime, pressButton, renderApp } from '@test/support/renderApp';
+import { confirmForget } from '@test/support/confirmForget';
+import { advanceTime, getButton, pressButton, renderApp } from '@test/support/renderApp';
 
 async function forgetEngine() {
   await pressButton('Settings');
-  await pressButton('Forget');
-  await pressButton('Forget engine');
+  await confirmForget();
 }
 
 describe('12. Forget', () => {

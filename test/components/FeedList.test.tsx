@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { LIGHT_COLORS } from '@/ui/tokens';
 import { createMockEngine } from '@dev/mock-engine/createMockEngine';
 import { createLogEntry, createSignal } from '@test/support/builders';
-import { getRowTitles, POLL_INTERVAL_MS } from '@test/support/feeds';
+import { createEngineWithResponse } from '@test/support/engines';
+import { POLL_INTERVAL_MS } from '@test/support/feeds';
+import { getRowTitles } from '@test/support/listRows';
 import { advanceTime, pressButton, renderApp, setNetwork } from '@test/support/renderApp';
 
 const TITLE = 'MSFT';
@@ -45,8 +47,7 @@ describe.each([
     [429, 'Too many requests'],
     [503, 'The engine had an error'],
   ])('explains HTTP %d', async (status, expectedTitle) => {
-    const engine = createMockEngine();
-    engine.setResponse(endpoint, {}, { status });
+    const engine = createEngineWithResponse(endpoint, {}, { status });
     await renderApp({ url, engine });
     expect(screen.getAllByText(expectedTitle)[0]).toBeVisible();
   });
@@ -58,8 +59,9 @@ describe.each([
   });
 
   test('refuses a response over the size limit', async () => {
-    const engine = createMockEngine();
-    engine.setResponse(endpoint, [], { headers: { 'Content-Length': '50000000' } });
+    const engine = createEngineWithResponse(endpoint, [], {
+      headers: { 'Content-Length': '50000000' },
+    });
     await renderApp({ url, engine });
     expect(screen.getByText(/limit of 10 MB/)).toBeVisible();
   });

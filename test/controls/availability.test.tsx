@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { createResponse } from '@dev/mock-engine/messages';
-import { confirmControl, createEngineWithStatus, getButton } from '@test/support/controls';
-import { advanceTime, pressButton, renderApp, setNetwork } from '@test/support/renderApp';
+import { confirmControl } from '@test/support/controls';
+import { createEngineWithStatus } from '@test/support/engines';
+import {
+  advanceTime,
+  getButton,
+  pressButton,
+  renderApp,
+  setNetwork,
+} from '@test/support/renderApp';
 import { getSentControls } from '@test/support/requests';
 
 test.each([

@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createPosition } from '@test/support/builders';
-import {
-  confirmControl,
-  confirmFlatten,
-  createEngineWithStatus,
-  getSheet,
-} from '@test/support/controls';
+import { confirmControl, confirmFlatten, getSheet } from '@test/support/controls';
+import { createEngineWithStatus } from '@test/support/engines';
 import { advanceTime, pressButton, renderApp } from '@test/support/renderApp';
 import { getSentControls } from '@test/support/requests';
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createMockEngine } from '@dev/mock-engine/createMockEngine';
 import { createPosition } from '@test/support/builders';
-import { confirmFlatten, getButton, getLastOutcome } from '@test/support/controls';
-import { advanceTime, pressButton, renderApp } from '@test/support/renderApp';
+import { confirmFlatten, getLastOutcome } from '@test/support/controls';
+import { advanceTime, getButton, pressButton, renderApp } from '@test/support/renderApp';
 import { getRequests, getSentControls } from '@test/support/requests';
 
 /** The mock engine has five positions, and closes one every 0.9 s. */

@@ -4,13 +4,14 @@ import { createPosition } from '@test/support/builders';
 import {
   completeHold,
   confirmFlatten,
-  createEngineWithStatus,
-  getButton,
+  openFlattenSheet,
   releaseHold,
   startHold,
 } from '@test/support/controls';
+import { createEngineWithStatus } from '@test/support/engines';
 import {
   advanceTime,
+  getButton,
   pressButton,
   pressByRole,
   renderApp,
@@ -18,12 +19,6 @@ import {
   setNetwork,
 } from '@test/support/renderApp';
 import { getSentControls } from '@test/support/requests';
-
-async function openFlattenSheet(options = {}) {
-  const app = await renderApp(options);
-  await pressButton('Flatten all');
-  return app;
-}
 
 async function reopenFlattenSheet() {
   await pressButton('Cancel');

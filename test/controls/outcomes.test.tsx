@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { confirmControl, confirmFlatten, getLastOutcome } from '@test/support/controls';
+import { createEngineWithStatus } from '@test/support/engines';
 import {
-  confirmControl,
-  confirmFlatten,
-  createEngineWithStatus,
+  advanceTime,
   getButton,
-  getLastOutcome,
-} from '@test/support/controls';
-import { advanceTime, pressButton, renderApp, setNetwork } from '@test/support/renderApp';
+  pressButton,
+  renderApp,
+  setNetwork,
+} from '@test/support/renderApp';
 import { getRequests, getSentControls } from '@test/support/requests';
 
 test.each([

@@ -10,11 +10,11 @@ import { getDailyLoss } from '@/model/dailyLoss';
 import * as displayChecks from '@/model/displayChecks';
 import { sumPositions } from '@/model/positionTotals';
 import { createMockEngine } from '@dev/mock-engine/createMockEngine';
+import { TIME_FIELD_PATTERN } from '@dev/mock-engine/readEndpoint';
 import * as builders from '@test/support/builders';
 import { createInProcessTarget } from '@test/support/httpTargets';
 
 const NOW = Date.UTC(2026, 0, 5);
-const TIME_FIELD_PATTERN = /^(t|ts|asOf|serverTime|\w+At)$/;
 
 // The builders use the current time, and a seed reproduces a run only on the same input.
 jest.useFakeTimers({ now: NOW });

@@ -19,9 +19,12 @@ describe('splitByMatches', () => {
     expect(getMatches('İİ stop hit', 'stop')).toEqual(['stop']);
   });
 
-  test('keeps the whole text when it limits the match count', () => {
+  test('marks at most 100 matches', () => {
+    expect(getMatches('ab'.repeat(10_000), 'a')).toHaveLength(100);
+  });
+
+  test('keeps the text after the last marked match', () => {
     const text = 'ab'.repeat(10_000);
-    expect(getMatches(text, 'a')).toHaveLength(100);
     expect(
       splitByMatches(text, 'a')
         .map((segment) => segment.text)

@@ -125,9 +125,12 @@ describe('malformed data', () => {
     expect(countRows(parseResponse('positions', positions))).toBe(3);
   });
 
-  test('every unreadable row is counted, but only the first are described', () => {
-    const { invalidCount, problems } = parseResponse('orders', Array(500).fill(null));
-    expect([invalidCount, problems.length]).toEqual([500, 20]);
+  test('every unreadable row is counted', () => {
+    expect(parseResponse('orders', Array(500).fill(null)).invalidCount).toBe(500);
+  });
+
+  test('only the first 20 problems are described', () => {
+    expect(parseResponse('orders', Array(500).fill(null)).problems).toHaveLength(20);
   });
 
   test.each([

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { LIGHT_COLORS } from '@/ui/tokens';
 import { createMockEngine } from '@dev/mock-engine/createMockEngine';
+import { MOCK_EQUITY } from '@test/support/engines';
 import {
   advanceTime,
   openTab,
@@ -9,8 +10,6 @@ import {
   setAppState,
   setNetwork,
 } from '@test/support/renderApp';
-
-const EQUITY = '$104,382.17';
 
 /** The number of requests to each path while `action` runs. */
 async function countRequests(engine, action) {
@@ -74,9 +73,9 @@ test('after a return to the foreground, old figures are muted until the engine a
   jest.setSystemTime(Date.now() + 60_000);
   engine.setOptions({ latencyMs: 2000 });
   await setAppState(services, 'active');
-  expect(screen.getByText(EQUITY)).toHaveStyle({ color: LIGHT_COLORS.textSecondary });
+  expect(screen.getByText(MOCK_EQUITY)).toHaveStyle({ color: LIGHT_COLORS.textSecondary });
   await advanceTime(2000);
-  expect(screen.getByText(EQUITY)).toHaveStyle({ color: LIGHT_COLORS.textPrimary });
+  expect(screen.getByText(MOCK_EQUITY)).toHaveStyle({ color: LIGHT_COLORS.textPrimary });
 });
 
 test('a pull reads everything on the screen once', async () => {
@@ -130,7 +129,7 @@ describe('after a 401', () => {
     const { services } = await renderWithRejectedToken();
     await setAppState(services, 'background');
     await setAppState(services, 'active');
-    expect(screen.getByText(EQUITY)).toHaveStyle({ color: LIGHT_COLORS.textPrimary });
+    expect(screen.getByText(MOCK_EQUITY)).toHaveStyle({ color: LIGHT_COLORS.textPrimary });
   });
 });
 
@@ -152,5 +151,5 @@ test('a change of mode discards the other account’s figures', async () => {
   engine.setOptions({ fault: 'delay', faultEndpoint: 'account' });
   await advanceTime(10_000);
   expect(screen.getByText('LIVE')).toBeVisible();
-  expect(screen.queryByText(EQUITY)).toBeNull();
+  expect(screen.queryByText(MOCK_EQUITY)).toBeNull();
 });

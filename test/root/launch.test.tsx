@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { getButton } from '@test/support/controls';
-import { advanceTime, launchApp, pressButton } from '@test/support/renderApp';
+import { confirmForget } from '@test/support/confirmForget';
+import { advanceTime, getButton, launchApp, pressButton } from '@test/support/renderApp';
 import { createStoredSession, injectStoreFailure } from '@test/support/storedSession';
 import { queryLockScreen } from '@test/support/appLock';
 
@@ -41,8 +41,7 @@ describe('when the keychain throws', () => {
 
   test('Forget leads to Welcome after a confirmation', async () => {
     await launchWithFailure();
-    await pressButton('Forget');
-    await pressButton('Forget engine');
+    await confirmForget();
     expect(getButton('Connect engine')).toBeVisible();
   });
 });

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { getButton } from '@test/support/controls';
-import { pressButton, renderApp } from '@test/support/renderApp';
+import { getButton, pressButton, renderApp } from '@test/support/renderApp';
 import { getSentControls } from '@test/support/requests';
 
 test('an unknown link opens the not-found screen', async () => {

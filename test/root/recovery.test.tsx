@@ -3,8 +3,8 @@ import { renderRouter } from 'expo-router/testing-library';
 import { Text } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { AppProviders } from '@/root/AppProviders';
-import { confirmControl, getButton } from '@test/support/controls';
-import { advanceTime, openTab, pressButton } from '@test/support/renderApp';
+import { confirmControl } from '@test/support/controls';
+import { advanceTime, getButton, openTab, pressButton } from '@test/support/renderApp';
 import { getSentControls } from '@test/support/requests';
 import { createStoredSession } from '@test/support/storedSession';
 

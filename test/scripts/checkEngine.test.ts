@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { createMockEngine } from '@dev/mock-engine/createMockEngine';
 import { MOCK_TOKEN } from '@dev/mock-engine/options';
 import { createStatus } from '@test/support/builders';
-import { createEngineWithResponse, createUnprotectedEngine } from '@test/support/diagnostics';
+import { createEngineWithResponse, createUnprotectedEngine } from '@test/support/engines';
 import { serveEngine } from '@test/support/httpTargets';
 import { formatReport } from '../../scripts/check-engine/formatReport';
 import { parseTarget } from '../../scripts/check-engine/parseTarget';

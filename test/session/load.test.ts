@@ -1,12 +1,9 @@
 import {
   createStoredSession,
+  getStoredItems,
   injectStoreFailure,
   loadSessionStore,
 } from '@test/support/storedSession';
-
-function getStoredItems({ storage, secureStore }) {
-  return [...storage.items, ...secureStore.items];
-}
 
 test('a launch deletes a cache that has no connection', async () => {
   const { services } = await createStoredSession({ session: 'none' });

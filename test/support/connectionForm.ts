@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { EXAMPLE_ENGINE_URL } from '@dev/fakes/storeSession';
 import { MOCK_TOKEN } from '@dev/mock-engine/options';
-import { pressButton, renderApp, typeText } from './renderApp';
+import { pressButton, renderApp, typeText, type RenderAppOptions } from './renderApp';
 
 /** Launches a fresh install, and goes from Welcome to Connect. */
-export async function openConnectScreen(options: Parameters<typeof renderApp>[0] = {}) {
+export async function openConnectScreen(options: RenderAppOptions = {}) {
   const app = await renderApp({ ...options, session: 'none' });
   await pressButton('Connect engine');
   return app;

@@ -1,23 +1,13 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { createMockEngine } from '@dev/mock-engine/createMockEngine';
-import { advanceTime, pressButton } from './renderApp';
+import { advanceTime, getButton, pressButton, renderApp, type RenderAppOptions } from './renderApp';
 
 const BUTTON_LABELS = {
   start: ['Start', 'Start engine'],
   stop: ['Stop', 'Stop engine'],
   scan: ['Run scan', 'Scan now'],
   paper: ['Switch to paper', 'Use paper mode'],
+  live: ['Request live mode', 'Use live mode'],
 };
-
-export function createEngineWithStatus(fields) {
-  const engine = createMockEngine();
-  Object.assign(engine.data.status, fields);
-  return engine;
-}
-
-export function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
-}
 
 /** Queries restricted to the open sheet. */
 export function getSheet() {
@@ -28,9 +18,16 @@ export function getLastOutcome() {
   return screen.getByLabelText(/^Last control/);
 }
 
-/** Opens the sheet of `action` from Dashboard, and confirms it. */
+/** Opens the sheet of `action` from the current screen, and confirms it. */
 export async function confirmControl(action: keyof typeof BUTTON_LABELS) {
   for (const label of BUTTON_LABELS[action]) await pressButton(label);
+}
+
+/** Launches the app, and opens the Flatten sheet from Dashboard. */
+export async function openFlattenSheet(options?: RenderAppOptions) {
+  const app = await renderApp(options);
+  await pressButton('Flatten all');
+  return app;
 }
 
 export function startHold() {

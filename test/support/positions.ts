@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressByRole, renderApp } from './renderApp';
-
-type RenderAppOptions = Parameters<typeof renderApp>[0];
+import { pressByRole, renderApp, type RenderAppOptions } from './renderApp';
 
 /** Opens the Positions tab on an engine that answers `/positions` with `positions`. */
 export function renderPositions(positions: unknown, options: RenderAppOptions = {}) {
@@ -23,18 +21,7 @@ export async function renderOrders(orders: unknown, options: RenderAppOptions = 
   return app;
 }
 
-/** The list index of the FlashList cell that contains `node`. Recycling changes the tree order. */
-export function getRowIndex(node) {
-  return node.props.index ?? getRowIndex(node.parent);
-}
-
-/** The accessibility labels of `rows`, from top to bottom. */
-export function getRowLabels(rows) {
-  return [...rows]
-    .sort((a, b) => getRowIndex(a) - getRowIndex(b))
-    .map((row) => row.props.accessibilityLabel);
-}
-
-export function getRowSymbols(testId: 'position-row' | 'order-row') {
-  return getRowLabels(screen.queryAllByTestId(testId)).map((label) => label.split(',')[0]);
+/** The view of a detail screen that holds `label` and its value. */
+export function getField(label: string) {
+  return screen.getByText(label).parent;
 }

@@ -2,17 +2,18 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '@/root/AppProviders';
 import type { AppState, NetworkState } from '@/services/Services';
-import { storeSession, type StoredSessionOptions } from '@dev/fakes/storeSession';
+import type { StoredSessionOptions } from '@dev/fakes/storeSession';
 import { createMockEngine, type MockEngine } from '@dev/mock-engine/createMockEngine';
 import type { Endpoint } from '@dev/mock-engine/options';
-import { createTestServices, type TestServices } from './createTestServices';
+import type { TestServices } from './createTestServices';
+import { createStoredSession } from './storedSession';
 
 /** Each step lets React commit, so that a timer set by one render can fire in a later step. */
 const TIME_STEP_MS = 1000;
 /** A read takes a render, a response and a notification. Dependent reads take several of these. */
 const FLUSH_STEP_COUNT = 4;
 
-interface RenderAppOptions extends StoredSessionOptions {
+export interface RenderAppOptions extends StoredSessionOptions {
   /** The route to open. */
   url?: string;
   engine?: MockEngine;
@@ -48,8 +49,7 @@ export async function renderApp({
   ...storedSession
 }: RenderAppOptions = {}) {
   for (const [endpoint, body] of Object.entries(responses)) engine.setResponse(endpoint, body);
-  const services = createTestServices(engine, storedSession.baseUrl);
-  await storeSession(services, storedSession);
+  const { services } = await createStoredSession(storedSession, engine);
   const { getPathname } = await launchApp(services, url);
   return { engine, services, getPathname };
 }
@@ -57,6 +57,10 @@ export async function renderApp({
 export async function relaunchApp(services: TestServices, url?: string) {
   await screen.unmount();
   await launchApp(services, url);
+}
+
+export function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
 }
 
 export async function pressByRole(role: string, name: string | RegExp) {

@@ -4,12 +4,12 @@ import { READ_ENDPOINTS } from '@/engine/endpoints';
 import { createMockEngine, isAuthorized } from '@dev/mock-engine/createMockEngine';
 import { MOCK_TOKEN } from '@dev/mock-engine/options';
 import { createAccount, createPosition } from '@test/support/builders';
+import { getCheckResult } from '@test/support/diagnostics';
 import {
   createEngineWithResponse,
   createRewritingEngine,
   createUnprotectedEngine,
-  getCheckResult,
-} from '@test/support/diagnostics';
+} from '@test/support/engines';
 import { createInProcessTarget } from '@test/support/httpTargets';
 
 jest.useFakeTimers();

@@ -11,11 +11,8 @@ import {
   createSignal,
   createStatus,
 } from '@test/support/builders';
-import {
-  createEngineWithResponse,
-  createRewritingEngine,
-  getCheckResult,
-} from '@test/support/diagnostics';
+import { getCheckResult } from '@test/support/diagnostics';
+import { createEngineWithResponse, createRewritingEngine } from '@test/support/engines';
 
 const NAIVE_TIME = '2026-02-10 16:00:00';
 

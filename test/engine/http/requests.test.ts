@@ -9,11 +9,16 @@ async function connectClient(credentials?) {
   return { engine, client: createHttpClient(await serveEngine(engine, credentials)) };
 }
 
-test('a read has the token, and asks for uncached JSON', async () => {
+test('a read has the token', async () => {
+  const { engine, client } = await connectClient();
+  await client.getStatus();
+  expect(engine.requests[0].headers.authorization).toBe(`Bearer ${MOCK_TOKEN}`);
+});
+
+test('a read asks for uncached JSON', async () => {
   const { engine, client } = await connectClient();
   await client.getStatus();
   expect(engine.requests[0].headers).toMatchObject({
-    authorization: `Bearer ${MOCK_TOKEN}`,
     accept: 'application/json',
     'cache-control': 'no-cache, no-store',
   });

@@ -2,8 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { LIGHT_COLORS } from '@/ui/tokens';
 import { createMockEngine } from '@dev/mock-engine/createMockEngine';
 import { createLogEntry, createOrder, createPage, createSignal } from '@test/support/builders';
-import { getRowIndex, getRowLabels } from '@test/support/positions';
-import { advanceTime, pressButton, renderApp, setNetwork } from '@test/support/renderApp';
+import { getRowIndex, getRowLabels } from '@test/support/listRows';
+import {
+  advanceTime,
+  getButton,
+  pressButton,
+  renderApp,
+  setNetwork,
+} from '@test/support/renderApp';
 
 function renderActivity(responses = {}, options = {}) {
   return renderApp({
@@ -72,9 +78,7 @@ describe('the timeline', () => {
 
   test('Hide amounts masks the quantity of an order', async () => {
     await renderActivity({ orders: [createOrder()] }, { settings: { hideAmounts: true } });
-    expect(screen.getByRole('button', { name: /^Order: Buy ••••,/ })).toHaveTextContent(
-      /^Buy •••• · Limit \$99\.50/,
-    );
+    expect(getButton(/^Order: Buy ••••,/)).toHaveTextContent(/^Buy •••• · Limit \$99\.50/);
   });
 
   test('demo mode has the activity of a position', async () => {

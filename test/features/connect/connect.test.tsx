@@ -5,6 +5,7 @@ import { MOCK_TOKEN } from '@dev/mock-engine/options';
 import { addHeader, openConnectScreen, submitConnection } from '@test/support/connectionForm';
 import {
   advanceTime,
+  getButton,
   pressButton,
   relaunchApp,
   renderApp,
@@ -133,7 +134,7 @@ describe('extra headers', () => {
     await pressButton('Advanced');
     await submitConnection();
     await typeText('Header 1 value', 'a');
-    expect(screen.getByRole('button', { name: 'Advanced' })).toBeExpanded();
+    expect(getButton('Advanced')).toBeExpanded();
   });
 
   test('an invalid one expands the collapsed section', async () => {

@@ -1,31 +1,30 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { loadConnection, saveConnection } from '@/session/connectionStorage';
-import { EXAMPLE_ENGINE_URL, storeSession } from '@dev/fakes/storeSession';
+import { EXAMPLE_ENGINE_URL } from '@dev/fakes/storeSession';
 import { createMockEngine } from '@dev/mock-engine/createMockEngine';
 import { MOCK_TOKEN } from '@dev/mock-engine/options';
+import { backgroundAndResumeApp } from '@test/support/appLock';
 import { createAccount } from '@test/support/builders';
 import { addHeader, submitConnection } from '@test/support/connectionForm';
 import { createInProcessFetch } from '@test/support/createInProcessFetch';
-import { createTestServices } from '@test/support/createTestServices';
 import {
   advanceTime,
+  getButton,
   launchApp,
   pressButton,
   relaunchApp,
   renderApp,
-  setAppState,
   typeText,
 } from '@test/support/renderApp';
+import { createStoredSession } from '@test/support/storedSession';
 
 const EDIT_ROUTE = '/edit-connection';
 const OTHER_URL = 'https://other.example.com';
 const SAVED_HEADER = { name: 'X-Key', value: 'saved-header-value' };
 
 async function openEditScreenWithHeader() {
-  const engine = createMockEngine();
-  const services = createTestServices(engine);
-  await storeSession(services, {});
+  const { engine, services } = await createStoredSession();
   const { connection } = await loadConnection(services);
   await saveConnection(services, connection, { token: MOCK_TOKEN, extraHeaders: [SAVED_HEADER] });
   await launchApp(services, EDIT_ROUTE);
@@ -39,11 +38,6 @@ async function navigateToEditScreen() {
 
 function getFetchCalls(services, baseUrl) {
   return services.fetch.mock.calls.filter(([url]) => url.startsWith(baseUrl));
-}
-
-async function lockAndUnlock(services) {
-  await setAppState(services, 'background');
-  await setAppState(services, 'active');
 }
 
 describe('the same engine', () => {
@@ -131,8 +125,7 @@ describe('another origin', () => {
 
 describe('without credentials in the keychain', () => {
   async function openEditScreenWithoutCredentials() {
-    const services = createTestServices(createMockEngine());
-    await storeSession(services, {});
+    const { services } = await createStoredSession();
     services.secureStore.items.clear();
     await launchApp(services, EDIT_ROUTE);
   }
@@ -154,16 +147,16 @@ describe('unsaved changes', () => {
   test('survive the app lock', async () => {
     const { services } = await renderApp({ url: EDIT_ROUTE, settings: { biometricLock: true } });
     await addHeader('X-Key', 'typed-value');
-    await lockAndUnlock(services);
+    await backgroundAndResumeApp(services);
     expect(screen.getByLabelText('Header 1 value')).toHaveDisplayValue('typed-value');
   });
 
   test('still need a confirmation to discard after the app lock', async () => {
     const { services } = await renderApp({ url: EDIT_ROUTE, settings: { biometricLock: true } });
     await typeText('API token', 'typed-token');
-    await lockAndUnlock(services);
+    await backgroundAndResumeApp(services);
     await pressButton('Back');
-    expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+    expect(getButton('Discard')).toBeOnTheScreen();
   });
 
   test('do not return after Discard', async () => {

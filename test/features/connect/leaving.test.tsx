@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createMockEngine } from '@dev/mock-engine/createMockEngine';
 import { openConnectScreen, submitConnection } from '@test/support/connectionForm';
 import { advanceTime, pressButton, renderApp, typeText } from '@test/support/renderApp';
+import { getStoredItems } from '@test/support/storedSession';
 
 test('Back leaves an untouched form without a question', async () => {
   const { getPathname } = await openConnectScreen();
@@ -36,7 +37,7 @@ test('Back during a test saves nothing', async () => {
   await submitConnection();
   await pressButton('Back');
   await advanceTime(3000);
-  expect([...services.storage.items, ...services.secureStore.items]).toEqual([]);
+  expect(getStoredItems(services)).toEqual([]);
 });
 
 test('editing a field during a test saves nothing', async () => {
@@ -44,5 +45,5 @@ test('editing a field during a test saves nothing', async () => {
   await submitConnection();
   await typeText('Engine URL', 'other.example.com');
   await advanceTime(3000);
-  expect([...services.storage.items, ...services.secureStore.items]).toEqual([]);
+  expect(getStoredItems(services)).toEqual([]);
 });

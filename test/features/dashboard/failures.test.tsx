@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { LIGHT_COLORS } from '@/ui/tokens';
 import { createMockEngine } from '@dev/mock-engine/createMockEngine';
 import { createAccount, createStatus } from '@test/support/builders';
+import { createEngineWithResponse, MOCK_EQUITY } from '@test/support/engines';
 import {
   advanceTime,
   pressButton,
@@ -10,13 +11,10 @@ import {
   setNetwork,
 } from '@test/support/renderApp';
 
-const EQUITY = '$104,382.17';
 const MUTED_STYLE = { color: LIGHT_COLORS.textSecondary };
 
 function renderWithAccountResponse(body, options) {
-  const engine = createMockEngine();
-  engine.setResponse('account', body, options);
-  return renderApp({ engine });
+  return renderApp({ engine: createEngineWithResponse('account', body, options) });
 }
 
 async function renderThenFail(options) {
@@ -55,7 +53,7 @@ test('Retry reads again after a 5xx', async () => {
   const { engine } = await renderApp({ engine: createMockEngine({ fault: 'server-error' }) });
   engine.setOptions({ fault: 'none' });
   await pressButton('Retry');
-  expect(screen.getByText(EQUITY)).toBeVisible();
+  expect(screen.getByText(MOCK_EQUITY)).toBeVisible();
 });
 
 test.each([
@@ -79,7 +77,7 @@ test('a malformed account leaves the other cards readable', async () => {
 
 test('a figure whose latest response is malformed is muted, with its time', async () => {
   await renderThenFail({ fault: 'malformed-field', faultEndpoint: 'account' });
-  expect(screen.getByText(EQUITY)).toHaveStyle(MUTED_STYLE);
+  expect(screen.getByText(MOCK_EQUITY)).toHaveStyle(MUTED_STYLE);
   expect(screen.getByRole('alert')).toHaveTextContent(/Last updated \d\d:\d\d/);
 });
 
@@ -96,7 +94,7 @@ test.each(['unreachable', 'server-error'])(
   async (fault) => {
     await renderThenFail({ fault });
     expect(screen.getByText(/^Engine unreachable — last updated \d\d:\d\d$/)).toBeVisible();
-    expect(screen.getByText(EQUITY)).toHaveStyle(MUTED_STYLE);
+    expect(screen.getByText(MOCK_EQUITY)).toHaveStyle(MUTED_STYLE);
   },
 );
 
@@ -128,7 +126,7 @@ describe('a relaunch without a network', () => {
 
   test('shows the cached figures muted, with their time', async () => {
     await relaunchOffline(60_000);
-    expect(screen.getByText(EQUITY)).toHaveStyle(MUTED_STYLE);
+    expect(screen.getByText(MOCK_EQUITY)).toHaveStyle(MUTED_STYLE);
     expect(screen.getByText('Offline — last updated 10:41')).toBeVisible();
   });
 

@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createMockEngine } from '@dev/mock-engine/createMockEngine';
 import { createAccount, createPerformance, createPosition } from '@test/support/builders';
-import { createUnprotectedEngine } from '@test/support/diagnostics';
+import { createUnprotectedEngine } from '@test/support/engines';
 import {
   advanceTime,
+  getButton,
   pressButton,
   renderApp,
   setAppState,
@@ -46,7 +47,7 @@ test('a row reads as its endpoint, result and latency', async () => {
 test('shows progress while it runs', async () => {
   await renderRunningCheck();
   expect(screen.getByText('1 of 15 checks done')).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Checking…' })).toBeBusy();
+  expect(getButton('Checking…')).toBeBusy();
 });
 
 test('shows a problem as its path, the expected and the received value', async () => {

@@ -5,9 +5,11 @@ import {
   launchWithLock,
   queryLockScreen,
 } from '@test/support/appLock';
-import { getButton } from '@test/support/controls';
+import { confirmForget } from '@test/support/confirmForget';
+import { confirmControl } from '@test/support/controls';
 import {
   advanceTime,
+  getButton,
   pressButton,
   pressByRole,
   renderApp,
@@ -108,8 +110,7 @@ describe('the prompt of a control', () => {
   async function completeLivePrompt(promptState, result) {
     const app = await launchWithLock({ url: '/settings' });
     const endPrompt = deferNextPrompt(app.services);
-    await pressButton('Request live mode');
-    await pressButton('Use live mode');
+    await confirmControl('live');
     await setAppState(app.services, promptState);
     await setAppState(app.services, 'active');
     await endPrompt(result);
@@ -165,8 +166,7 @@ describe('the lock screen', () => {
 
   test('without a passcode, Forget makes the app usable again', async () => {
     await launchWithLock({ result: 'noPasscode' });
-    await pressButton('Forget');
-    await pressButton('Forget engine');
+    await confirmForget();
     await pressButton('Explore Demo');
     expect(getButton('Flatten all')).toBeVisible();
   });

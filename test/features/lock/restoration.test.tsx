@@ -1,8 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { backgroundAndResumeApp, launchWithLock } from '@test/support/appLock';
-import { confirmControl, getButton, getLastOutcome } from '@test/support/controls';
-import { advanceTime, openTab, pressButton, setAppState, typeText } from '@test/support/renderApp';
+import { confirmControl, getLastOutcome } from '@test/support/controls';
+import {
+  advanceTime,
+  getButton,
+  openTab,
+  pressButton,
+  setAppState,
+  typeText,
+} from '@test/support/renderApp';
 
 function getHeading(name) {
   return screen.getByRole('heading', { name });

@@ -2,8 +2,9 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { formatTimeWithSeconds } from '@/format/time';
 import { LIGHT_COLORS } from '@/ui/tokens';
 import { createLogEntry, createPage } from '@test/support/builders';
-import { createLogEntries, getRowTitles, scrollToRow } from '@test/support/feeds';
-import { pressButton, renderApp } from '@test/support/renderApp';
+import { createLogEntries } from '@test/support/feeds';
+import { getRowTitles, scrollToRow } from '@test/support/listRows';
+import { getButton, pressButton, renderApp } from '@test/support/renderApp';
 
 const LONG_MESSAGE = 'Traceback '.repeat(2000).trim();
 
@@ -15,9 +16,7 @@ test('a row reads as one sentence', async () => {
   const ts = new Date(2025, 2, 4, 10, 33, 47).toISOString();
   const fields = { ts, level: 'warn', category: 'risk', message: 'Near limit', reason: 'Halved' };
   await renderLog(createPage([createLogEntry(fields)]));
-  expect(
-    screen.getByRole('button', { name: 'Near limit, Halved, Warn, Risk, 10:33:47' }),
-  ).toBeVisible();
+  expect(getButton('Near limit, Halved, Warn, Risk, 10:33:47')).toBeVisible();
 });
 
 test('shows a heading for each day', async () => {

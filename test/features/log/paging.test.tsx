@@ -1,15 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createPage } from '@test/support/builders';
-import {
-  createLogEntries,
-  createPagedEngine,
-  enterSearch,
-  getRowTitles,
-  POLL_INTERVAL_MS,
-  scrollToRow,
-} from '@test/support/feeds';
+import { createPagedEngine } from '@test/support/engines';
+import { createLogEntries, enterSearch, POLL_INTERVAL_MS } from '@test/support/feeds';
+import { getRowTitles, scrollToRow } from '@test/support/listRows';
 import {
   advanceTime,
+  getButton,
   openTab,
   pressButton,
   pullToRefresh,
@@ -71,7 +67,7 @@ describe('older pages', () => {
   test('paging is disabled while offline', async () => {
     const { services } = await renderPagedLog(4, 2);
     await setNetwork(services, 'offline');
-    expect(screen.getByRole('button', { name: 'Load older entries' })).toBeDisabled();
+    expect(getButton('Load older entries')).toBeDisabled();
   });
 
   test('paging resumes from a stored log after a relaunch', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { createLogEntries, POLL_INTERVAL_MS, scrollToRow } from '@test/support/feeds';
-import { advanceTime, pressButton, renderApp, typeText } from '@test/support/renderApp';
+import { createLogEntries, POLL_INTERVAL_MS } from '@test/support/feeds';
+import { scrollToRow } from '@test/support/listRows';
+import { advanceTime, getButton, pressButton, renderApp, typeText } from '@test/support/renderApp';
 
 function renderLog() {
   return renderApp({ url: '/log', responses: { logs: createLogEntries(50) } });
@@ -36,5 +37,5 @@ test.each([1, 30])('an entry stays expanded when %d arrive above it', async (cou
   await pressButton(/^Entry 44,/);
   engine.setResponse('logs', createLogEntries(50 + count));
   await advanceTime(POLL_INTERVAL_MS);
-  expect(screen.getByRole('button', { name: /^Entry 44,/ })).toBeExpanded();
+  expect(getButton(/^Entry 44,/)).toBeExpanded();
 });

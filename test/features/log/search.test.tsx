@@ -1,12 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createLogEntry } from '@test/support/builders';
-import {
-  createLogEntries,
-  createPagedEngine,
-  enterSearch,
-  getRowTitles,
-  POLL_INTERVAL_MS,
-} from '@test/support/feeds';
+import { createPagedEngine } from '@test/support/engines';
+import { createLogEntries, enterSearch, POLL_INTERVAL_MS } from '@test/support/feeds';
+import { getRowTitles } from '@test/support/listRows';
 import {
   advanceTime,
   pressButton,

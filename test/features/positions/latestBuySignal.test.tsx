@@ -3,7 +3,7 @@ import { createMockEngine } from '@dev/mock-engine/createMockEngine';
 import { createResponse } from '@dev/mock-engine/messages';
 import { createCheck, createPage, createPosition, createSignal } from '@test/support/builders';
 import { renderPositions } from '@test/support/positions';
-import { openTab, pressButton, renderApp } from '@test/support/renderApp';
+import { getButton, openTab, pressButton, renderApp } from '@test/support/renderApp';
 import { getRequests } from '@test/support/requests';
 
 const NO_BUY_MESSAGE = 'The engine lists no BUY signal for AAPL.';
@@ -19,7 +19,7 @@ async function openPosition(getBody, position = createPosition()) {
 }
 
 function getCard() {
-  return screen.getByRole('button', { name: /^Latest BUY signal/ });
+  return getButton(/^Latest BUY signal/);
 }
 
 test('in demo mode, the reason for a position is two taps from Dashboard', async () => {

@@ -2,17 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { LIGHT_COLORS } from '@/ui/tokens';
 import { createResponse } from '@dev/mock-engine/messages';
 import { createOrder } from '@test/support/builders';
-import { renderOrders } from '@test/support/positions';
+import { getField, renderOrders } from '@test/support/positions';
 import { advanceTime, pressButton, pressByRole, setNetwork } from '@test/support/renderApp';
 
 async function openOrder(order, options?) {
   const app = await renderOrders([order], options);
   await pressButton(/, Buy /);
   return app;
-}
-
-function getField(label: string) {
-  return screen.getByText(label).parent;
 }
 
 test.each([

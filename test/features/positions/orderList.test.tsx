@@ -2,7 +2,8 @@ import { screen, within } from '@testing-library/react-native';
 import { formatTimestamp } from '@/format/time';
 import { LIGHT_COLORS } from '@/ui/tokens';
 import { createOrder } from '@test/support/builders';
-import { getRowSymbols, renderOrders } from '@test/support/positions';
+import { getRowTitles } from '@test/support/listRows';
+import { renderOrders } from '@test/support/positions';
 import { advanceTime, pressButton, pressByRole, setNetwork } from '@test/support/renderApp';
 import { getRequests } from '@test/support/requests';
 
@@ -33,7 +34,7 @@ describe('rows', () => {
 
   test('orders are newest first', async () => {
     await renderOrders(ORDERS);
-    expect(getRowSymbols('order-row')).toEqual(['TSLA', 'AMD', 'MSFT']);
+    expect(getRowTitles('order-row')).toEqual(['TSLA', 'AMD', 'MSFT']);
   });
 
   test('Hide amounts masks quantities and keeps prices', async () => {
@@ -96,7 +97,7 @@ describe('variants', () => {
   test('an unreadable order is counted above the readable ones', async () => {
     await renderOrders([createOrder(), createOrder({ qty: 'abc' })]);
     expect(screen.getByText(/^1 row could not be read\. \[1\]\.qty/)).toBeVisible();
-    expect(getRowSymbols('order-row')).toEqual(['AAPL']);
+    expect(getRowTitles('order-row')).toEqual(['AAPL']);
   });
 
   test('null is an empty list', async () => {
@@ -115,14 +116,14 @@ describe('the Open filter', () => {
   test('lists only working orders on an engine that ignores it', async () => {
     await renderOrders(ORDERS);
     await pressByRole('radio', 'Open');
-    expect(getRowSymbols('order-row')).toEqual(['AMD', 'MSFT']);
+    expect(getRowTitles('order-row')).toEqual(['AMD', 'MSFT']);
   });
 
   test('offers all orders when none is open', async () => {
     await renderOrders([createOrder({ status: 'filled' })]);
     await pressByRole('radio', 'Open');
     await pressButton('Show all orders');
-    expect(getRowSymbols('order-row')).toEqual(['AAPL']);
+    expect(getRowTitles('order-row')).toEqual(['AAPL']);
   });
 
   test('does not claim that none is open while it loads', async () => {
@@ -160,6 +161,6 @@ describe('polling', () => {
     await advanceTime(15_000);
     engine.setResponse('orders', [createOrder({ symbol: 'NVDA' })]);
     await pressByRole('radio', 'All');
-    expect(getRowSymbols('order-row')).toEqual(['NVDA']);
+    expect(getRowTitles('order-row')).toEqual(['NVDA']);
   });
 });

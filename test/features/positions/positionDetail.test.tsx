@@ -8,8 +8,14 @@ import {
   createPosition,
   createStatus,
 } from '@test/support/builders';
-import { renderPositions } from '@test/support/positions';
-import { advanceTime, pressButton, renderApp, setNetwork } from '@test/support/renderApp';
+import { getField, renderPositions } from '@test/support/positions';
+import {
+  advanceTime,
+  getButton,
+  pressButton,
+  renderApp,
+  setNetwork,
+} from '@test/support/renderApp';
 
 const CLOSED_TITLE = 'This position is closed';
 
@@ -17,10 +23,6 @@ async function openPosition(position = createPosition(), options?) {
   const app = await renderPositions([position], options);
   await pressButton(/unrealized P\/L/);
   return app;
-}
-
-function getStat(label: string) {
-  return screen.getByText(label).parent;
 }
 
 describe('figures', () => {
@@ -36,7 +38,7 @@ describe('figures', () => {
     await openPosition(createPosition(), {
       responses: { account: createAccount({ equity: 10_000 }) },
     });
-    expect(getStat(label)).toHaveTextContent(`${label}${expectedValue}`);
+    expect(getField(label)).toHaveTextContent(`${label}${expectedValue}`);
   });
 
   test('P/L updates at the refresh interval', async () => {
@@ -48,17 +50,17 @@ describe('figures', () => {
 
   test('an unknown market value has no share of equity', async () => {
     await openPosition(createPosition({ marketValue: null }));
-    expect(getStat('Of equity')).toHaveTextContent('Of equity—');
+    expect(getField('Of equity')).toHaveTextContent('Of equity—');
   });
 
   test('a recomputed percent has a note with the value of the engine', async () => {
     await openPosition(createPosition({ unrealizedPnlPct: 25 }));
-    expect(getStat('Unrealized P/L')).toHaveTextContent(/\+10\.00%.*Engine reports 25$/);
+    expect(getField('Unrealized P/L')).toHaveTextContent(/\+10\.00%.*Engine reports 25$/);
   });
 
   test.each(['Unrealized P/L', 'Quantity', 'Value'])('Hide amounts masks %s', async (label) => {
     await openPosition(createPosition(), { settings: { hideAmounts: true } });
-    expect(getStat(label)).toHaveTextContent(`${label}••••`, { exact: false });
+    expect(getField(label)).toHaveTextContent(`${label}••••`, { exact: false });
   });
 
   test('offline, figures are grey', async () => {
@@ -81,7 +83,7 @@ describe('the route', () => {
   test('opens the short of a symbol that is also held long', async () => {
     await renderPositions([createPosition(), createPosition({ side: 'short', qty: 3 })]);
     await pressButton(/^AAPL, Short/);
-    expect(getStat('Quantity')).toHaveTextContent('Quantity3');
+    expect(getField('Quantity')).toHaveTextContent('Quantity3');
   });
 
   test('a malformed link does not claim that a position is closed', async () => {
@@ -133,7 +135,7 @@ describe('a position that the response lacks', () => {
     engine.setResponse('positions', []);
     engine.setResponse('orders', [createOrder({ side: 'sell', status: 'filled' })]);
     await advanceTime(10_000);
-    expect(screen.getByRole('button', { name: /^Order: Sell 10/ })).toBeVisible();
+    expect(getButton(/^Order: Sell 10/)).toBeVisible();
   });
 });
 

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { LIGHT_COLORS } from '@/ui/tokens';
 import { createMockEngine } from '@dev/mock-engine/createMockEngine';
 import { createPosition } from '@test/support/builders';
-import { getRowSymbols, renderPositions } from '@test/support/positions';
+import { getRowTitles } from '@test/support/listRows';
+import { renderPositions } from '@test/support/positions';
 import {
   advanceTime,
   pressButton,
@@ -49,7 +50,7 @@ describe('rows', () => {
     const { engine } = await renderPositions([createPosition()]);
     engine.setResponse('positions', [createPosition({ symbol: 'NVDA' })]);
     await pullToRefresh();
-    expect(getRowSymbols('position-row')).toEqual(['NVDA']);
+    expect(getRowTitles('position-row')).toEqual(['NVDA']);
   });
 
   test('Hide amounts masks quantities and P/L, and keeps prices and percentages', async () => {
@@ -62,10 +63,12 @@ describe('rows', () => {
 });
 
 describe('totals', () => {
-  test('sums market value and P/L', async () => {
+  test.each([
+    ['market value', '$1,000.00'],
+    ['P/L', '+$25.00'],
+  ])('sums %s', async (_name, expectedTotal) => {
     await renderPositions(POSITIONS);
-    expect(screen.getByText('$1,000.00')).toBeVisible();
-    expect(screen.getByText('+$25.00')).toBeVisible();
+    expect(screen.getByText(expectedTotal)).toBeVisible();
   });
 
   test('the allocation bar has a text summary', async () => {
@@ -79,7 +82,7 @@ describe('totals', () => {
 describe('sorting', () => {
   test('starts with the largest market value', async () => {
     await renderPositions(POSITIONS);
-    expect(getRowSymbols('position-row')).toEqual(['MSFT', 'TSLA', 'AMD']);
+    expect(getRowTitles('position-row')).toEqual(['MSFT', 'TSLA', 'AMD']);
   });
 
   test.each([
@@ -90,7 +93,7 @@ describe('sorting', () => {
     await renderPositions(POSITIONS);
     await pressButton('Sort by Market value');
     await pressByRole('radio', option);
-    expect(getRowSymbols('position-row')).toEqual(expectedSymbols);
+    expect(getRowTitles('position-row')).toEqual(expectedSymbols);
   });
 });
 
@@ -110,7 +113,7 @@ describe('states', () => {
     await renderPositions([createPosition()], { engine });
     engine.setOptions({ fault: 'none' });
     await pressButton('Retry');
-    expect(getRowSymbols('position-row')).toEqual(['AAPL']);
+    expect(getRowTitles('position-row')).toEqual(['AAPL']);
   });
 
   test('figures turn grey when a poll fails', async () => {
@@ -129,7 +132,7 @@ describe('states', () => {
 
   test('demo mode lists positions without a request', async () => {
     const { services } = await renderApp({ url: '/positions', session: 'demo' });
-    expect(getRowSymbols('position-row')).toContain('NVDA');
+    expect(getRowTitles('position-row')).toContain('NVDA');
     expect(services.fetch).not.toHaveBeenCalled();
   });
 });

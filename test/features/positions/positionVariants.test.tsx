@@ -1,7 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 import { LIGHT_COLORS } from '@/ui/tokens';
 import { createAccount, createPosition } from '@test/support/builders';
-import { getRowSymbols, renderPositions } from '@test/support/positions';
+import { getRowTitles } from '@test/support/listRows';
+import { renderPositions } from '@test/support/positions';
 
 function getRowText(text: string) {
   return within(screen.getByTestId('position-row')).getByText(text);
@@ -89,7 +90,7 @@ test.each(['', 'abc', true, undefined])(
   async (avgPrice) => {
     await renderPositions([createPosition(), createPosition({ symbol: 'F', avgPrice })]);
     expect(screen.getByText(/^1 row could not be read\. \[1\]\.avgPrice/)).toBeVisible();
-    expect(getRowSymbols('position-row')).toEqual(['AAPL']);
+    expect(getRowTitles('position-row')).toEqual(['AAPL']);
   },
 );
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, pressByRole, renderApp } from '@test/support/renderApp';
+import { advanceTime, getButton, pressByRole, renderApp } from '@test/support/renderApp';
 import { getRequests } from '@test/support/requests';
 import { renderRiskTab } from '@test/support/risk';
 
@@ -38,7 +38,7 @@ test('a range that fails does not show the figures of the previous one', async (
   const { engine } = await renderApp({ url: '/risk' });
   engine.setOptions({ fault: 'server-error', faultEndpoint: 'performance' });
   await pressByRole('radio', '90 days');
-  expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
+  expect(getButton('Retry')).toBeVisible();
   expect(screen.queryByText('Win rate')).toBeNull();
 });
 

@@ -94,11 +94,15 @@ test('demo mode fills every card without a request', async () => {
 describe('Hide amounts', () => {
   const settings = { hideAmounts: true };
 
-  test('masks every amount, in chart labels and in the note of a recomputed figure too', async () => {
+  test('masks the note of a recomputed figure', async () => {
     await renderRiskTab({ settings, performance: { expectancy: 75 } });
+    expect(getStatLines('Expectancy')).toEqual(['••••', 'Engine reports ••••']);
+  });
+
+  test('masks every amount, in chart labels too', async () => {
+    await renderRiskTab({ settings });
     await layOutCharts();
     expect(screen.getAllByText('High ••••')).toHaveLength(2);
-    expect(getStatLines('Expectancy')).toEqual(['••••', 'Engine reports ••••']);
     expect(screen.queryAllByText(/\$/)).toEqual([]);
   });
 

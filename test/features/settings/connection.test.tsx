@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createMockEngine } from '@dev/mock-engine/createMockEngine';
 import { createStatus } from '@test/support/builders';
-import { getButton } from '@test/support/controls';
+import { confirmForget } from '@test/support/confirmForget';
 import {
   advanceTime,
+  getButton,
   pressButton,
   relaunchApp,
   renderApp,
@@ -39,11 +40,6 @@ test.each([
 });
 
 describe('Forget', () => {
-  async function confirmForget() {
-    await pressButton('Forget');
-    await pressButton('Forget engine');
-  }
-
   test('Cancel keeps the connection', async () => {
     const { services } = await renderApp({ url });
     await pressButton('Forget');

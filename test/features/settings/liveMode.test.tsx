@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { createMockEngine } from '@dev/mock-engine/createMockEngine';
 import { createStatus } from '@test/support/builders';
-import { getButton } from '@test/support/controls';
-import { advanceTime, pressButton, renderApp, setNetwork } from '@test/support/renderApp';
+import { confirmControl } from '@test/support/controls';
+import {
+  advanceTime,
+  getButton,
+  pressButton,
+  renderApp,
+  setNetwork,
+} from '@test/support/renderApp';
 import { getSentControls } from '@test/support/requests';
 
 function renderSettings(options = {}) {
@@ -11,11 +17,6 @@ function renderSettings(options = {}) {
     engine: createMockEngine({ liveAllowed: true }),
     ...options,
   });
-}
-
-async function requestLiveMode() {
-  await pressButton('Request live mode');
-  await pressButton('Use live mode');
 }
 
 function expectDisabledWithReason(reason) {
@@ -34,14 +35,14 @@ test('asks for confirmation before biometrics', async () => {
 test('sends one POST after strong biometrics', async () => {
   const { engine, services } = await renderSettings();
   const authenticateStrongly = jest.spyOn(services.biometrics, 'authenticateStrongly');
-  await requestLiveMode();
+  await confirmControl('live');
   expect(authenticateStrongly).toHaveBeenCalledTimes(1);
   expect(getSentControls(engine)).toEqual(['live']);
 });
 
 test('shows LIVE once the engine reports it', async () => {
   await renderSettings();
-  await requestLiveMode();
+  await confirmControl('live');
   expect(screen.getByLabelText('Mode: live')).toBeVisible();
 });
 
@@ -55,7 +56,7 @@ test.each([
 ])('the biometric result %s sends nothing, and says so', async (result, expectedText) => {
   const { engine, services } = await renderSettings();
   services.biometrics.result.setState(result);
-  await requestLiveMode();
+  await confirmControl('live');
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
   expect(getSentControls(engine)).toEqual([]);
 });
@@ -63,7 +64,7 @@ test.each([
 test('is busy while its request is pending', async () => {
   const { engine } = await renderSettings();
   engine.setOptions({ fault: 'delay', faultEndpoint: 'control' });
-  await requestLiveMode();
+  await confirmControl('live');
   expect(getButton('Request live mode')).toBeBusy();
 });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { getButton } from '@test/support/controls';
 import {
   advanceTime,
+  getButton,
   pressButton,
   pressByRole,
   relaunchApp,

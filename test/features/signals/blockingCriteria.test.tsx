@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createCheck, createSignal } from '@test/support/builders';
-import { enterSearch, getRowTitles } from '@test/support/feeds';
+import { enterSearch } from '@test/support/feeds';
+import { getRowTitles } from '@test/support/listRows';
 import { pressButton, pressByRole, renderApp } from '@test/support/renderApp';
 
 function createFailedSignal(symbol: string, action: string, failedKeys: string[]) {

@@ -1,8 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { formatTime } from '@/format/time';
 import { createCheck, createPage, createSignal } from '@test/support/builders';
-import { createPagedEngine, enterSearch, getRowTitles } from '@test/support/feeds';
-import { pressButton, pressByRole, renderApp, setNetwork } from '@test/support/renderApp';
+import { createPagedEngine } from '@test/support/engines';
+import { enterSearch } from '@test/support/feeds';
+import { getRowTitles } from '@test/support/listRows';
+import {
+  getButton,
+  pressButton,
+  pressByRole,
+  renderApp,
+  setNetwork,
+} from '@test/support/renderApp';
 import { getRequests, getSentControls } from '@test/support/requests';
 
 function renderSignals(signals: unknown) {
@@ -20,7 +28,7 @@ test('a row reads as one sentence', async () => {
   const createdAt = new Date(2025, 2, 4, 10, 41).toISOString();
   await renderSignals(createPage([createSignal({ createdAt, checks: [createCheck()] })]));
   const name = 'AAPL, BUY, confidence 80, 1 of 6 checks passed, Breakout on volume, 10:41';
-  expect(screen.getByRole('button', { name })).toBeVisible();
+  expect(getButton(name)).toBeVisible();
 });
 
 test('shows a heading for each day', async () => {
@@ -82,7 +90,7 @@ describe('empty state', () => {
   test('Run scan sends nothing before its confirmation', async () => {
     const { engine } = await renderSignals([]);
     await pressButton('Run scan');
-    expect(screen.getByRole('button', { name: 'Cancel' })).toBeOnTheScreen();
+    expect(getButton('Cancel')).toBeOnTheScreen();
     expect(getSentControls(engine)).toEqual([]);
   });
 
@@ -98,7 +106,7 @@ describe('empty state', () => {
   test('Run scan is disabled with its reason while offline', async () => {
     const { services } = await renderSignals([]);
     await setNetwork(services, 'offline');
-    expect(screen.getByRole('button', { name: 'Run scan' })).toBeDisabled();
+    expect(getButton('Run scan')).toBeDisabled();
     expect(screen.getByText('Run scan needs a connection to the engine.')).toBeVisible();
   });
 });

@@ -2,60 +2,20 @@
  * The browser preview paints charts as SVG, so only these tests run the Skia painter of the phone.
  * With CHART_OUTPUT_DIRECTORY set, they also write a PNG of each chart there.
  */
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createRandom } from '@/engine/demo/createRandom';
-import { ServicesContext } from '@/services/ServicesContext';
 import { BarChart } from '@/ui/charts/BarChart';
 import { createBarGeometry, MAX_BAR_COUNT } from '@/ui/charts/barChartLayout';
-import { ChartFrame } from '@/ui/charts/ChartFrame';
 import { LineChart } from '@/ui/charts/LineChart';
 import { createLineGeometry } from '@/ui/charts/lineChartLayout';
-import { useScrubStore } from '@/ui/charts/scrubStore';
-import { ColorsContext, MutedContext } from '@/ui/theme';
 import { DARK_COLORS, LIGHT_COLORS } from '@/ui/tokens';
-import { createMockEngine } from '@dev/mock-engine/createMockEngine';
-import { CHART_SIZE, getCanvas, layOutCharts } from '@test/support/charts';
-import { createTestServices } from '@test/support/createTestServices';
-import { rasterizeCanvas } from '@test/support/rasterizeCanvas';
+import { CHART_SIZE, layOutCharts } from '@test/support/charts';
+import { captureImage, drawChart, getPaths, TestChart } from '@test/support/drawChart';
 import { advanceTime } from '@test/support/renderApp';
 
 const { background, positive, negative, textSecondary } = DARK_COLORS;
-const services = createTestServices(createMockEngine());
-
-function TestChart({ Chart, values, colors = DARK_COLORS, isMuted = false }) {
-  const props = { values, scrubStore: useScrubStore(), tone: 'positive', formatValue: String };
-  return (
-    <GestureHandlerRootView>
-      <ServicesContext value={services}>
-        <ColorsContext value={colors}>
-          <MutedContext value={isMuted}>
-            <ChartFrame
-              summary="Test chart"
-              renderChart={(size) => <Chart {...size} {...props} />}
-            />
-          </MutedContext>
-        </ColorsContext>
-      </ServicesContext>
-    </GestureHandlerRootView>
-  );
-}
-
-function getPaths() {
-  return getCanvas(/Test chart/).queryAll((node) => node.type === 'skPath');
-}
-
-function captureImage(colors = DARK_COLORS) {
-  return rasterizeCanvas(getCanvas(/Test chart/), colors.background);
-}
-
-async function drawChart(Chart, values, props = {}) {
-  await render(<TestChart Chart={Chart} values={values} {...props} />);
-  await layOutCharts();
-  return captureImage(props.colors);
-}
 
 function saveImage(image, name) {
   const outputDirectory = process.env.CHART_OUTPUT_DIRECTORY;
@@ -64,14 +24,14 @@ function saveImage(image, name) {
   writeFileSync(join(outputDirectory, `${name}.png`), image.encodePng());
 }
 
-function createDailyResults(count) {
+function createRandomPnls(count) {
   const random = createRandom(7_654_321);
   return Array.from({ length: count }, () => (random() + random() - 0.99) * 900);
 }
 
-function createEquityCurve(count) {
+function createRandomEquities(count) {
   let equity = 100_000;
-  return createDailyResults(count).map((pnl) => (equity += pnl));
+  return createRandomPnls(count).map((pnl) => (equity += pnl));
 }
 
 /** Where the labels and the scrub cursor expect `value` to be. */
@@ -118,7 +78,7 @@ describe.each([
   test.each([30, 5000])(
     'a line of %i points passes through its high, low and end',
     async (count) => {
-      const values = createEquityCurve(count);
+      const values = createRandomEquities(count);
       const image = await drawChart(LineChart, values, { colors });
       saveImage(image, `line-${count}-points-${theme}`);
       for (const value of [Math.max(...values), Math.min(...values), values.at(-1)]) {
@@ -144,7 +104,7 @@ describe.each([
   });
 
   test.each([30, 5000])('bars of %i points end at their high and low', async (count) => {
-    const values = createDailyResults(count);
+    const values = createRandomPnls(count);
     const image = await drawChart(BarChart, values, { colors });
     saveImage(image, `bar-${count}-points-${theme}`);
     const high = getBarPosition(values, Math.max(...values));
@@ -173,7 +133,7 @@ describe('the line chart', () => {
   });
 
   test('has at most 400 vertices for 5,000 points', async () => {
-    await drawChart(LineChart, createEquityCurve(5000));
+    await drawChart(LineChart, createRandomEquities(5000));
     const line = getPaths().find((node) => node.props.strokeWidth === 2);
     expect(line.props.path.countPoints()).toBeLessThanOrEqual(400);
   });
@@ -209,12 +169,12 @@ describe('the bar chart', () => {
   });
 
   test('has a bar for each of 90 points', async () => {
-    await drawChart(BarChart, createDailyResults(90));
+    await drawChart(BarChart, createRandomPnls(90));
     expect(getPaths()).toHaveLength(90);
   });
 
   test('has a bounded number of nodes for 5,000 points', async () => {
-    await drawChart(BarChart, createDailyResults(5000));
+    await drawChart(BarChart, createRandomPnls(5000));
     expect(getPaths().length).toBeLessThanOrEqual(MAX_BAR_COUNT);
   });
 
