@@ -128,6 +128,13 @@ describe.each([
     expect((await client.getStatus()).mode).toBe('paper');
   });
 
+  test('stop cancels no order', async () => {
+    const client = await createClient();
+    const openOrders = structuredClone(await client.getOrders('open'));
+    await client.sendControl('stop', 'r_1');
+    expect(await client.getOrders('open')).toEqual(openOrders);
+  });
+
   test('scan adds a signal', async () => {
     const client = await createClient();
     await client.sendControl('scan', 'r_1');

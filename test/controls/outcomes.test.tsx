@@ -59,7 +59,9 @@ test('the outcome is announced to screen readers', async () => {
 
 test.each([
   [200, { status: 'rejected', message: 'Market closed' }],
+  [400, { message: 'Market closed' }],
   [422, { detail: 'Market closed' }],
+  [429, { message: 'Market closed' }],
 ])('HTTP %i with a refusal shows the engine’s message', async (status, body) => {
   const { engine } = await renderApp();
   engine.setResponse('control', body, { status });
@@ -78,6 +80,12 @@ test.each([
   engine.setResponse('control', body, { status });
   await confirmControl('stop');
   expect(screen.getByText('Stop: state unknown, refreshing')).toBeOnTheScreen();
+});
+
+test('a message of 20,000 characters is truncated', async () => {
+  await renderApp({ responses: { control: { status: 'rejected', message: 'x'.repeat(20_000) } } });
+  await confirmControl('scan');
+  expect(getLastOutcome()).toHaveTextContent(/^Scan rejectedx{300}…/);
 });
 
 test('an unchanged state leaves an unknown outcome unknown', async () => {

@@ -43,6 +43,12 @@ test('the refresh interval sets the polling rate', async () => {
   expect(await countRequestsDuring(engine, 20_000)).toMatchObject({ '/account': 4 });
 });
 
+test.each(['Positions', 'Signals', 'Risk', 'Log'])('the status is polled on %s', async (tab) => {
+  const { engine } = await renderApp();
+  await openTab(tab);
+  expect(await countRequestsDuring(engine, 30_000)).toMatchObject({ '/status': 3 });
+});
+
 test('a hidden tab is not polled', async () => {
   const { engine } = await renderApp();
   await openTab('Positions');
@@ -95,6 +101,12 @@ test('a 5xx keeps the polling interval', async () => {
     '/account': 3,
     '/risk': 1,
   });
+});
+
+test('a 429 without Retry-After keeps the polling interval', async () => {
+  const { engine } = await renderApp();
+  engine.setResponse('account', {}, { status: 429 });
+  expect(await countRequestsDuring(engine, 30_000)).toMatchObject({ '/account': 3 });
 });
 
 test('a 429 pauses all polling until Retry-After', async () => {

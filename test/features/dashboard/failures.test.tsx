@@ -75,10 +75,22 @@ test('a malformed account leaves the other cards readable', async () => {
   expect(screen.getByText('Past 30 days')).toBeVisible();
 });
 
+test('a missing endpoint leaves the other cards readable', async () => {
+  await renderApp({ engine: createEngineWithResponse('performance', '', { status: 404 }) });
+  expect(screen.getByRole('alert')).toHaveTextContent(/^The engine has no such endpoint/);
+  expect(screen.getByText(MOCK_EQUITY)).toHaveStyle({ color: LIGHT_COLORS.textPrimary });
+});
+
 test('a figure whose latest response is malformed is muted, with its time', async () => {
   await renderThenFail({ fault: 'malformed-field', faultEndpoint: 'account' });
   expect(screen.getByText(MOCK_EQUITY)).toHaveStyle(MUTED_STYLE);
   expect(screen.getByRole('alert')).toHaveTextContent(/Last updated \d\d:\d\d/);
+});
+
+test('an unknown state is malformed, and is not shown as PAPER', async () => {
+  await renderApp({ responses: { status: createStatus({ state: 'paused' }) } });
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Unexpected data from enginestate: /);
+  expect(screen.queryByText('PAPER')).toBeNull();
 });
 
 test('an unknown mode is not shown as PAPER, even after a paper status', async () => {

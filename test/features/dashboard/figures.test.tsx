@@ -29,6 +29,22 @@ test('shows LIVE when the engine reports live mode', async () => {
   expect(screen.getByText('LIVE')).toHaveStyle({ color: LIGHT_COLORS.negative });
 });
 
+test.each([
+  ['running', /^Running/],
+  ['scanning', /^Scanning/],
+  ['stopped', /^Stopped/],
+  ['error', /^Error/],
+])('shows the state %s', async (state, expectedText) => {
+  await renderApp({ responses: { status: createStatus({ state }) } });
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test('shows when the account was last updated', async () => {
+  const asOf = new Date(2020, 2, 4, 10, 41, 5).toISOString();
+  await renderApp({ responses: { account: createAccount({ asOf }) } });
+  expect(screen.getByText('Updated Mar 4, 2020, 10:41:05')).toBeVisible();
+});
+
 test('the scan age advances between polls', async () => {
   const status = createStatus({
     lastScanAt: '2020-01-01T10:00:00Z',

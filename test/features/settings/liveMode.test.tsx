@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { createMockEngine } from '@dev/mock-engine/createMockEngine';
+import { backgroundAndResumeApp } from '@test/support/appLock';
 import { createStatus } from '@test/support/builders';
 import { confirmControl } from '@test/support/controls';
 import {
   advanceTime,
   getButton,
   pressButton,
+  pullToRefresh,
+  relaunchApp,
   renderApp,
   setNetwork,
 } from '@test/support/renderApp';
@@ -67,6 +70,35 @@ test('is busy while its request is pending', async () => {
   await confirmControl('live');
   expect(getButton('Request live mode')).toBeBusy();
 });
+
+test('stays PAPER when the engine accepts the request but still reports paper', async () => {
+  await renderSettings({ responses: { control: { status: 'accepted' } } });
+  await confirmControl('live');
+  expect(screen.getByText('Live mode accepted')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Mode: paper')).toBeVisible();
+});
+
+test.each([
+  ['a pull to refresh', () => pullToRefresh()],
+  ['a return to the foreground', backgroundAndResumeApp],
+  ['a relaunch', (services) => relaunchApp(services)],
+])('a failed request is not sent again after %s', async (_name, resumeApp) => {
+  const { engine, services } = await renderSettings();
+  engine.setOptions({ fault: 'server-error', faultEndpoint: 'control' });
+  await confirmControl('live');
+  engine.setOptions({ fault: 'none' });
+  await resumeApp(services);
+  await advanceTime(20_000);
+  expect(getSentControls(engine)).toEqual(['live']);
+});
+
+test.each([undefined, 'true', 1])(
+  'is disabled when liveAllowedByBackend is %p',
+  async (liveAllowedByBackend) => {
+    await renderSettings({ responses: { status: createStatus({ liveAllowedByBackend }) } });
+    expectDisabledWithReason(/does not allow live trading/);
+  },
+);
 
 test('is disabled in live mode', async () => {
   await renderSettings({

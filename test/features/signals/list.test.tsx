@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { processColor } from 'react-native';
 import { formatTime } from '@/format/time';
+import { LIGHT_COLORS } from '@/ui/tokens';
 import { createCheck, createPage, createSignal } from '@test/support/builders';
 import { createPagedEngine } from '@test/support/engines';
 import { enterSearch } from '@test/support/feeds';
@@ -29,6 +31,22 @@ test('a row reads as one sentence', async () => {
   await renderSignals(createPage([createSignal({ createdAt, checks: [createCheck()] })]));
   const name = 'AAPL, BUY, confidence 80, 1 of 6 checks passed, Breakout on volume, 10:41';
   expect(getButton(name)).toBeVisible();
+});
+
+test('a row has an icon in the color of each of the six results', async () => {
+  const checks = [
+    createCheck({ key: 'trend' }),
+    createCheck({ key: 'vwap' }),
+    createCheck({ result: 'fail' }),
+  ];
+  await renderSignals([createSignal({ checks })]);
+  const paths = screen.getByTestId('signal-row').queryAll((node) => node.type === 'RNSVGPath');
+  // Each icon starts with an absolute move.
+  expect(paths.map(({ props }) => [props.stroke.payload, props.d.match(/M/g).length])).toEqual([
+    [processColor(LIGHT_COLORS.positive), 2],
+    [processColor(LIGHT_COLORS.negative), 1],
+    [processColor(LIGHT_COLORS.textSecondary), 3],
+  ]);
 });
 
 test('shows a heading for each day', async () => {
