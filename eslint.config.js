@@ -37,6 +37,11 @@ module.exports = defineConfig(
     },
   },
   {
+    files: ['test/e2e/**'],
+    // Playwright requires a fixture's first parameter to be an object pattern, even an empty one.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['src/**'],
     rules: {
       // A log line is the easiest path for the token to leave the keychain.
