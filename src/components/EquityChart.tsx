@@ -19,6 +19,14 @@ interface EquityChartProps {
   style: StyleProp<ViewStyle>;
 }
 
+function describeExtremes(
+  points: readonly EquityPoint[],
+  formatAmount: (value: number) => string,
+): string {
+  const { min, max } = getValueRange(points.map((point) => point.equity));
+  return `High ${formatAmount(max)}, low ${formatAmount(min)}.`;
+}
+
 /** The equity curve, drawn across the screen's margins. */
 export function EquityChart({ points, scrubStore, style }: EquityChartProps): ReactElement {
   const { formatAmount } = useAmountFormat();
@@ -34,13 +42,12 @@ export function EquityChart({ points, scrubStore, style }: EquityChartProps): Re
   }
 
   const values = points.map((point) => point.equity);
-  const { min, max } = getValueRange(values);
   const tone = last.equity < first.equity ? 'negative' : 'positive';
   const formatValue = (value: number): string => formatAmount(value, { decimals: 0 });
   const summary =
     `Equity chart: ${formatAmount(first.equity)} on ${formatDate(first.t, today)} to ` +
     `${formatAmount(last.equity)} on ${formatDate(last.t, today)}. ` +
-    `High ${formatAmount(max)}, low ${formatAmount(min)}.`;
+    describeExtremes(points, formatAmount);
 
   return (
     <ChartFrame

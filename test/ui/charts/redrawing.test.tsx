@@ -29,6 +29,13 @@ describe.each([
     expect(hasRedrawn()).toBe(false);
   });
 
+  test('is not redrawn when the day changes', async () => {
+    const { hasRedrawn } = await renderChart();
+    jest.setSystemTime(new Date().setHours(24));
+    await advanceTime(2000);
+    expect(hasRedrawn()).toBe(false);
+  });
+
   test('is not redrawn when only other figures change', async () => {
     const { engine, hasRedrawn } = await renderChart();
     engine.setResponse('account', createAccount());
