@@ -29,7 +29,8 @@ export function applyOpacity(color: string, opacity: number): string {
 export function useTintColor(tone: Tone): string {
   const colors = useColors();
   const isNeutral = use(MutedContext) || tone === 'primary' || tone === 'secondary';
-  return isNeutral ? colors.surfaceRaised : applyOpacity(colors[tone], colors.tintOpacity);
+  if (isNeutral) return colors.surfaceRaised;
+  return tone === 'warning' ? colors.warningTint : applyOpacity(colors[tone], colors.tintOpacity);
 }
 
 /** The tone of a gain or loss. A value that is unknown or rounds to zero is neutral. */

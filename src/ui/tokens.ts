@@ -9,6 +9,7 @@ export const DARK_COLORS = {
   positive: '#3AD690',
   negative: '#FF7580',
   warning: '#F5B544',
+  warningTint: '#302819',
   switchThumb: '#FFFFFF',
   tintOpacity: 0.14,
 };
@@ -25,7 +26,9 @@ export const LIGHT_COLORS: Colors = {
   accent: '#2F50D4',
   positive: '#057046',
   negative: '#BD2235',
-  warning: '#855300',
+  warning: '#8F5200',
+  // A translucent `warning` would look grey-brown, so its tint is a color of its own.
+  warningTint: '#FFEFCC',
   switchThumb: '#FFFFFF',
   tintOpacity: 0.1,
 };

@@ -31,6 +31,7 @@ describe.each([
   const getColor = (name) => parseColor(colors[name]);
 
   function getTint(tone, background) {
+    if (tone === 'warning') return getColor('warningTint');
     return getColor(background).map(
       (value, index) => value + (getColor(tone)[index] - value) * colors.tintOpacity,
     );
