@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -22,14 +23,14 @@ function useIsCoveredByBanner(error: EngineError): boolean {
   return problem === 'offline' || (problem?.kind === error.kind && !isEndpointSpecific);
 }
 
-interface QueryErrorNoticeProps {
+interface QueryErrorProps {
   query: EngineQuery<unknown>;
   error: EngineError;
   /** Rendered instead when the banner already gives the cause. */
   fallback?: ReactNode;
 }
 
-function QueryErrorNotice({ query, error, fallback }: QueryErrorNoticeProps): ReactNode {
+function QueryErrorNotice({ query, error, fallback }: QueryErrorProps): ReactNode {
   const today = useToday();
   const describeError = useDescribeError();
   if (useIsCoveredByBanner(error)) return fallback;
@@ -43,6 +44,14 @@ function QueryErrorNotice({ query, error, fallback }: QueryErrorNoticeProps): Re
 /** Explains why the data of `query` is stale, if its last read failed. */
 export function StaleDataNotice({ query }: { query: EngineQuery<unknown> }): ReactNode {
   return query.error && <QueryErrorNotice query={query} error={query.error} />;
+}
+
+function QueryErrorState({ query, error, fallback }: QueryErrorProps): ReactNode {
+  return useIsCoveredByBanner(error) ? (
+    fallback
+  ) : (
+    <ErrorState error={error} onRetry={query.refetch} />
+  );
 }
 
 interface QueryPlaceholderProps {
@@ -62,13 +71,22 @@ export function QueryPlaceholder({
   isFullScreen,
 }: QueryPlaceholderProps): ReactElement {
   const isOffline = useIsEngineOffline();
-  const { error, refetch } = query;
+  const { error } = query;
   const title = `${subject} not loaded`;
 
   if (!error && !isOffline)
     return <SkeletonGroup style={styles.skeleton}>{skeleton}</SkeletonGroup>;
   if (isFullScreen) {
-    if (error && !isOffline) return <ErrorState error={error} onRetry={refetch} />;
+    if (error && !isOffline) {
+      const fallback = (
+        <EmptyState
+          icon={CloudOff}
+          title={title}
+          help="This loads when the connection works again."
+        />
+      );
+      return <QueryErrorState query={query} error={error} fallback={fallback} />;
+    }
     return (
       <EmptyState icon={WifiOff} title={title} help="This loads when the phone is back online." />
     );
