@@ -10,7 +10,7 @@ export function ModeChip(): ReactElement {
   const isOffline = useIsEngineOffline();
   if (!status) {
     return error || isOffline ? (
-      <Chip label="MODE UNKNOWN" tone="secondary" />
+      <Chip label="MODE ?" tone="secondary" accessibilityLabel="Mode unknown" />
     ) : (
       <Skeleton width={56} height={24} radius={RADIUS.pill} />
     );

@@ -27,7 +27,7 @@ export function TabScreen({ title, staleDataTime, children }: TabScreenProps): R
         <View style={layoutStyles.fill}>
           {typeof title === 'string' ? (
             <>
-              <Text role="heading" variant="title" maxFontSizeMultiplier={1.3} style={styles.title}>
+              <Text role="heading" variant="title" style={styles.title}>
                 {title}
               </Text>
               {staleDataTime !== null && <LastUpdatedLabel time={staleDataTime} />}

@@ -4,6 +4,9 @@ import { Text } from './Text';
 import { useTintColor, type Tone } from './theme';
 import { RADIUS } from './tokens';
 
+/** A chip shares its line with a title, which needs the width. */
+const MAX_FONT_SCALE = 1.5;
+
 interface ChipProps {
   label: string;
   tone: Tone;
@@ -18,6 +21,7 @@ export function Chip({ label, tone, accessibilityLabel }: ChipProps): ReactEleme
         weight="semibold"
         tone={tone}
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         aria-label={accessibilityLabel}
         style={styles.label}
       >

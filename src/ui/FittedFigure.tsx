@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Text as NativeText, PixelRatio, View } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
+import { getFontScale } from './fontScale';
 import { Text, type TextProps } from './Text';
 import { useColors } from './theme';
 import { TYPOGRAPHY, type TextVariant } from './tokens';
@@ -27,7 +28,7 @@ function getGlyphWidth(glyph: string): number {
 function estimateWidth(text: string, variant: TextVariant): number {
   const { fontSize, letterSpacing } = TYPOGRAPHY[variant];
   const emCount = Array.from(text).reduce((sum, glyph) => sum + getGlyphWidth(glyph), 0);
-  return (emCount * fontSize + text.length * letterSpacing) * PixelRatio.getFontScale();
+  return (emCount * fontSize + text.length * letterSpacing) * getFontScale(variant);
 }
 
 /**
@@ -59,11 +60,15 @@ export function FittedFigure({
           scale < 1 && { fontSize: fontSize * scale, letterSpacing: letterSpacing * scale },
         ]}
       >
-        {decimalIndex < 0 ? text : text.slice(0, decimalIndex)}
-        {decimalIndex >= 0 && (
-          <NativeText style={{ color: colors.textSecondary }}>
-            {text.slice(decimalIndex)}
-          </NativeText>
+        {decimalIndex < 0 ? (
+          text
+        ) : (
+          <>
+            {text.slice(0, decimalIndex)}
+            <NativeText style={{ color: colors.textSecondary }}>
+              {text.slice(decimalIndex)}
+            </NativeText>
+          </>
         )}
       </Text>
     </View>

@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { TextButton, type Action } from './TextButton';
 import { MutedContext, useTintColor, type Tone } from './theme';
 import { MIN_TOUCH_SIZE, RADIUS } from './tokens';
+import { useIsTextLarge } from './useIsTextLarge';
 
 /** A longer label would leave too little width for the message, so it goes below. */
 const MAX_INLINE_ACTION_LENGTH = 8;
@@ -31,7 +32,9 @@ function NoticeContent({
   action,
   children,
 }: NoticeProps): ReactElement {
-  const isActionInline = action !== undefined && action.label.length <= MAX_INLINE_ACTION_LENGTH;
+  const isTextLarge = useIsTextLarge();
+  const isActionInline =
+    action !== undefined && !isTextLarge && action.label.length <= MAX_INLINE_ACTION_LENGTH;
   return (
     <View style={[styles.notice, { backgroundColor: useTintColor(tone) }]}>
       <Icon icon={icon} tone={tone} />
@@ -47,7 +50,7 @@ function NoticeContent({
           )}
         </View>
         {action && !isActionInline && (
-          <View style={styles.actionBelow}>
+          <View style={[styles.actionBelow, isTextLarge && styles.largeActionBelow]}>
             <TextButton {...action} tone="primary" />
           </View>
         )}
@@ -78,4 +81,5 @@ const styles = StyleSheet.create({
   },
   texts: { paddingVertical: 10 },
   actionBelow: { alignItems: 'flex-start', marginTop: -16 },
+  largeActionBelow: { marginTop: -8, marginBottom: 8 },
 });

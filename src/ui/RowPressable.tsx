@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { getSpokenText } from './getSpokenText';
 import { MIN_TOUCH_SIZE, OPACITY } from './tokens';
 
 interface RowPressableProps extends Omit<PressableProps, 'style'> {
@@ -13,10 +14,15 @@ interface RowPressableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** A button that fades while pressed. It has no animated values, so it is cheap to mount in a list. */
-export function RowPressable({ style, ...props }: RowPressableProps): ReactElement {
+export function RowPressable({
+  style,
+  'aria-label': label,
+  ...props
+}: RowPressableProps): ReactElement {
   return (
     <Pressable
       role="button"
+      aria-label={label && getSpokenText(label)}
       {...props}
       style={({ pressed }) => [
         styles.row,

@@ -1,17 +1,12 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import {
-  PixelRatio,
-  View,
-  type DimensionValue,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import { getFontScale } from './fontScale';
 import { useColors } from './theme';
 import { TYPOGRAPHY, type TextVariant } from './tokens';
 
@@ -37,7 +32,7 @@ export function TextSkeleton({
   variant: TextVariant;
   width: DimensionValue;
 }): ReactElement {
-  const lineHeight = TYPOGRAPHY[variant].lineHeight * PixelRatio.getFontScale();
+  const lineHeight = TYPOGRAPHY[variant].lineHeight * getFontScale(variant);
   return (
     <View style={{ height: lineHeight, width, justifyContent: 'center' }}>
       <Skeleton height={lineHeight * 0.68} />

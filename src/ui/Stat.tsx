@@ -1,10 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FittedFigure } from './FittedFigure';
 import { layoutStyles } from './layoutStyles';
 import { TextSkeleton } from './Skeleton';
+import { StatGrid } from './StatGrid';
 import { Text } from './Text';
 import type { Tone } from './theme';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface StatProps {
   label: string;
@@ -51,12 +53,12 @@ export function Stat({
   );
 }
 
-/** Lays out its `Stat` children as equal columns. */
+/** Lays out its `Stat` children as equal columns, or as rows with large text. */
 export function StatRow({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.row}>{children}</View>;
+  const columnCount = useIsTextLarge() ? 1 : Children.count(children);
+  return <StatGrid columnCount={columnCount}>{children}</StatGrid>;
 }
 
 const styles = StyleSheet.create({
   stat: { gap: 2 },
-  row: { flexDirection: 'row', gap: 12 },
 });

@@ -1,6 +1,5 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { StatRow } from './Stat';
 
 interface StatGridProps {
   columnCount: number;
@@ -14,9 +13,9 @@ export function StatGrid({ columnCount, children }: StatGridProps): ReactElement
   return (
     <View style={styles.grid}>
       {Array.from({ length: rowCount }, (_row, rowIndex) => (
-        <StatRow key={rowIndex}>
+        <View key={rowIndex} style={styles.row}>
           {stats.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)}
-        </StatRow>
+        </View>
       ))}
     </View>
   );
@@ -24,4 +23,5 @@ export function StatGrid({ columnCount, children }: StatGridProps): ReactElement
 
 const styles = StyleSheet.create({
   grid: { gap: 16 },
+  row: { flexDirection: 'row', gap: 12 },
 });

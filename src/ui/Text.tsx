@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { MAX_FONT_SCALES } from './fontScale';
+import { getSpokenText } from './getSpokenText';
 import { useToneColor, type Tone } from './theme';
 import { FONT_FAMILIES, TYPOGRAPHY, type FontWeight, type TextVariant } from './tokens';
 
@@ -9,6 +11,13 @@ export interface TextProps extends NativeTextProps {
   weight?: FontWeight;
   /** Gives digits equal widths. Set it on every figure, so that columns align and do not shift. */
   isTabular?: boolean;
+}
+
+/** Undefined if a screen reader can speak `children` as they are written. */
+function getSpokenLabel(children: TextProps['children']): string | undefined {
+  if (typeof children !== 'string') return undefined;
+  const spokenText = getSpokenText(children);
+  return spokenText === children ? undefined : spokenText;
 }
 
 export function Text({
@@ -22,6 +31,8 @@ export function Text({
   const color = useToneColor(tone);
   return (
     <NativeText
+      aria-label={getSpokenLabel(props.children)}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[
         styles[variant],

@@ -42,7 +42,7 @@ export function ConfirmationContent({
           icon={ScanFace}
           tone="primary"
           title="Biometrics required"
-          detail="Nothing is sent until the phone confirms it’s you."
+          detail="Nothing is sent until you’re verified."
         />
       )}
       <NotSentNotice message={notSentMessage} />

@@ -4,6 +4,7 @@ import { useAmountFormat } from '@/components/AmountFormat';
 import { getRoundedSign } from '@/format/numbers';
 import type { CalendarDay } from '@/model/pnlCalendar';
 import { FittedFigure } from '@/ui/FittedFigure';
+import { getSpokenText } from '@/ui/getSpokenText';
 import { layoutStyles } from '@/ui/layoutStyles';
 import { Text } from '@/ui/Text';
 import { applyOpacity, getSignTone, MutedContext, useColors, useToneColor } from '@/ui/theme';
@@ -56,7 +57,9 @@ export function CalendarCell({ day, monthName, maxMagnitude }: CalendarCellProps
     <View
       accessible
       role="img"
-      aria-label={`${monthName} ${dayOfMonth}: ${formatAmount(pnl, { isSigned: true })}`}
+      aria-label={getSpokenText(
+        `${monthName} ${dayOfMonth}: ${formatAmount(pnl, { isSigned: true })}`,
+      )}
       style={[styles.cell, { backgroundColor }]}
     >
       {dayLabel}

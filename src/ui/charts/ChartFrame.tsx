@@ -1,5 +1,6 @@
 import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { getSpokenText } from '../getSpokenText';
 import type { Size } from './chartGeometry';
 import type { ScrubStore } from './scrubStore';
 
@@ -30,7 +31,7 @@ export function ChartFrame({ summary, style, renderChart }: ChartFrameProps): Re
     <View
       accessible
       role="img"
-      aria-label={summary}
+      aria-label={getSpokenText(summary)}
       style={style}
       onLayout={({ nativeEvent: { layout } }) => {
         // A hidden tab reports a width of 0.

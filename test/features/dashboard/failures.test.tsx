@@ -97,7 +97,7 @@ test('an unknown mode is not shown as PAPER, even after a paper status', async (
   const { engine } = await renderApp();
   engine.setResponse('status', createStatus({ mode: 'production' }));
   await advanceTime(10_000);
-  expect(screen.getByText('MODE UNKNOWN')).toBeVisible();
+  expect(screen.getByLabelText('Mode unknown')).toBeVisible();
   expect(screen.queryByText('PAPER')).toBeNull();
 });
 

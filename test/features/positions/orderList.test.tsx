@@ -40,7 +40,7 @@ describe('rows', () => {
   test('Hide amounts masks quantities and keeps prices', async () => {
     await renderOrders([createOrder({ filledQty: 4 })], { settings: { hideAmounts: true } });
     expect(getRowText('Buy •••• of •••• · Limit $99.50')).toBeVisible();
-    expect(screen.getByTestId('order-row')).toHaveAccessibleName(/Buy •••• of ••••,/);
+    expect(screen.getByTestId('order-row')).toHaveAccessibleName(/Buy hidden of hidden,/);
   });
 });
 

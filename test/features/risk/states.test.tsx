@@ -108,7 +108,7 @@ describe('Hide amounts', () => {
 
   test('masks the accessibility labels of the charts and the calendar', async () => {
     await renderRiskTab({ settings });
-    expect(screen.getAllByLabelText(/••••/)).toHaveLength(3);
+    expect(screen.getAllByRole('img', { name: /hidden/ })).toHaveLength(3);
     expect(screen.queryAllByLabelText(/\$/)).toEqual([]);
   });
 
