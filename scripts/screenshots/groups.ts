@@ -48,7 +48,10 @@ function failAfterLoad(fail: Required<Scenario>['interact'], expectedText: strin
 }
 
 function setFault(fault: MockOptions['fault']): Required<Scenario>['interact'] {
-  return (_page, engine) => Promise.resolve(engine.setOptions({ fault }));
+  return (_page, engine) => {
+    engine.setOptions({ fault });
+    return Promise.resolve();
+  };
 }
 
 const EXTREME_SCENARIOS = extendScenarios(SCREENS_WITH_FIGURES, {

@@ -1,5 +1,4 @@
 /** The states that only one screen or sheet has. */
-import type { Page } from '@playwright/test';
 import { confirmFlatten, getButton } from '@dev/browser/interactions';
 import { waitForText, type Scenario } from '@dev/browser/Scenario';
 import { clickButtons, lockApp } from '@dev/browser/screens';
