@@ -2,9 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { submitConnection } from '@test/support/connectionForm';
 import { MOCK_EQUITY } from '@test/support/engines';
 import { advanceTime, pressButton, renderApp } from '@test/support/renderApp';
-import { MIDDAY_TIME, openScreen, SCREENS } from '@test/support/screens';
-
-beforeEach(() => jest.useFakeTimers({ now: MIDDAY_TIME }));
+import { openScreen, SCREENS } from '@test/support/screens';
 
 describe.each(SCREENS)('$name', (target) => {
   test('loads without a request', async () => {

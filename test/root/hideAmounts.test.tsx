@@ -16,7 +16,10 @@ import { confirmFlatten } from '@test/support/controls';
 import { createEngineWithStatus } from '@test/support/engines';
 import { advanceTime, renderApp } from '@test/support/renderApp';
 import { createDailyPnl, createEquityCurve } from '@test/support/risk';
-import { getMountedStrings, MIDDAY_TIME, openScreen, SCREENS } from '@test/support/screens';
+import { getMountedStrings, openScreen, SCREENS } from '@test/support/screens';
+
+/** The same for both accounts, so that their times read the same too. */
+const LAUNCH_TIME = Date.now();
 
 const CONNECTED_SCREENS = [
   {
@@ -69,7 +72,7 @@ function createResponses(scale: number) {
 }
 
 async function readScreen(target, { scale, hideAmounts = true }) {
-  jest.useFakeTimers({ now: MIDDAY_TIME });
+  jest.useFakeTimers({ now: LAUNCH_TIME });
   const engine = createEngineWithStatus(target.status);
   engine.setOptions({ liveAllowed: true });
   await renderApp({ engine, responses: createResponses(scale), settings: { hideAmounts } });

@@ -19,6 +19,12 @@ jest.mock('react-native-reanimated/mock', () => {
 // The test renderer has no native views, and @gorhom/bottom-sheet warns without a view's handle.
 jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
 
+// Tests start at a local noon, so that no result depends on how near the real clock is to midnight.
+const START_TIME = new Date(2026, 1, 10, 12).getTime();
+// This call covers the fixtures that a test file builds when it is loaded.
+jest.useFakeTimers({ now: START_TIME });
+beforeEach(() => jest.useFakeTimers({ now: START_TIME }));
+
 // A warning fails its test, so that a passing run prints none.
 let warnings: string[] = [];
 beforeEach(() => {

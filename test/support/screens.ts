@@ -45,9 +45,6 @@ export const SCREENS = [
   { name: 'About', buttons: ['Settings', 'About and disclaimer'], text: 'Disclaimer' },
 ];
 
-/** A local noon, so that recent entries are from today. */
-export const MIDDAY_TIME = new Date(2026, 1, 10, 12).getTime();
-
 export async function openScreen({ tab, segment, buttons = [] }) {
   if (tab) await openTab(tab);
   if (segment) await pressByRole('radio', segment);

@@ -3,7 +3,6 @@ import { Platform } from 'react-native';
 import { haptics } from '@/services/expo/haptics';
 
 jest.mock('expo-haptics');
-jest.useFakeTimers();
 
 const { notificationAsync, performAndroidHapticsAsync } = jest.mocked(Haptics);
 

@@ -48,8 +48,6 @@ function getEdgeColors(image, { x, y }) {
   return [image.getColor({ x, y: y - 1 }), image.getColor({ x, y: y + 1 })];
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 describe.each([
   ['dark', DARK_COLORS],
   ['light', LIGHT_COLORS],
