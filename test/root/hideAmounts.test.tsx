@@ -19,7 +19,7 @@ import { createDailyPnl, createEquityCurve } from '@test/support/risk';
 import { getMountedStrings, openScreen, SCREENS } from '@test/support/screens';
 
 /** The same for both accounts, so that their times read the same too. */
-const LAUNCH_TIME = Date.now();
+const LAUNCH_TIME = new Date(2026, 1, 10, 12);
 
 const CONNECTED_SCREENS = [
   {

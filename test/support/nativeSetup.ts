@@ -20,10 +20,8 @@ jest.mock('react-native-reanimated/mock', () => {
 jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
 
 // Tests start at a local noon, so that no result depends on how near the real clock is to midnight.
-const START_TIME = new Date(2026, 1, 10, 12).getTime();
-// This call covers the fixtures that a test file builds when it is loaded.
-jest.useFakeTimers({ now: START_TIME });
-beforeEach(() => jest.useFakeTimers({ now: START_TIME }));
+// Not at the top level: React's scheduler would keep the timers that exist when it is loaded.
+beforeEach(() => jest.useFakeTimers({ now: new Date(2026, 1, 10, 12) }));
 
 // A warning fails its test, so that a passing run prints none.
 let warnings: string[] = [];
