@@ -5,7 +5,7 @@ export function getButton(page: Page, name: string | RegExp): Locator {
 }
 
 /** Presses "Hold to flatten" without releasing it. */
-export async function startHold(page: Page): Promise<void> {
+async function startHold(page: Page): Promise<void> {
   await getButton(page, 'Hold to flatten').hover();
   await page.mouse.down();
   await page.getByText('Keep holding…').waitFor();
