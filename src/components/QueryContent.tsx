@@ -61,6 +61,8 @@ interface QueryPlaceholderProps {
   skeleton: ReactNode;
   /** The query supplies a whole screen, not a card. */
   isFullScreen?: boolean;
+  /** Lays out a card's "not loaded" message, which by default stands alone. */
+  renderNotLoaded?: (message: ReactElement) => ReactElement;
 }
 
 /** The loading, offline or error state of a query that has no data. */
@@ -69,6 +71,7 @@ export function QueryPlaceholder({
   subject,
   skeleton,
   isFullScreen,
+  renderNotLoaded,
 }: QueryPlaceholderProps): ReactElement {
   const isOffline = useIsEngineOffline();
   const { error } = query;
@@ -79,11 +82,7 @@ export function QueryPlaceholder({
   if (isFullScreen) {
     if (error && !isOffline) {
       const fallback = (
-        <EmptyState
-          icon={CloudOff}
-          title={title}
-          help="This loads when the connection works again."
-        />
+        <EmptyState icon={CloudOff} title={title} help="This loads once the app can connect." />
       );
       return <QueryErrorState query={query} error={error} fallback={fallback} />;
     }
@@ -91,7 +90,8 @@ export function QueryPlaceholder({
       <EmptyState icon={WifiOff} title={title} help="This loads when the phone is back online." />
     );
   }
-  const message = <Text tone="secondary">{title}</Text>;
+  const text = <Text tone="secondary">{title}</Text>;
+  const message = renderNotLoaded?.(text) ?? text;
   return error ? <QueryErrorNotice query={query} error={error} fallback={message} /> : message;
 }
 

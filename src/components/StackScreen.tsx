@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MAX_FONT_SCALES } from '@/ui/fontScale';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/tokens';
@@ -24,7 +25,12 @@ export function StackScreen({ title, staleDataTime, children }: StackScreenProps
           <BackButton />
         </View>
         <View style={styles.title}>
-          <Text role="heading" variant="heading" style={styles.titleText}>
+          <Text
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.title}
+            style={styles.titleText}
+          >
             {title}
           </Text>
           {typeof staleDataTime === 'number' && <LastUpdatedLabel time={staleDataTime} />}

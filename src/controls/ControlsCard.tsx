@@ -62,7 +62,7 @@ export function ControlsCard(): ReactElement {
   const disabledReason = scanReason ?? paperReason;
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={layoutStyles.spreadRow}>
         <Text role="heading" variant="heading">
           Controls
@@ -91,7 +91,15 @@ export function ControlsCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12, marginHorizontal: -8 },
+  // Tighter than other cards, so that an outcome and flatten progress fit below an alert.
+  card: { paddingVertical: 14, gap: 8 },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 12,
+    marginTop: 4,
+    marginHorizontal: -8,
+  },
   button: { width: '25%', alignItems: 'center', gap: 8, paddingHorizontal: 2 },
   wideButton: { width: '50%' },
 });

@@ -45,11 +45,7 @@ function ToastContent({
   return (
     <View
       aria-hidden={!isVisible}
-      style={[
-        styles.toast,
-        layoutStyles.screenMargin,
-        { backgroundColor: colors.surface, borderColor: colors.border },
-      ]}
+      style={[styles.toast, { backgroundColor: colors.surface, borderColor: colors.border }]}
     >
       <Icon icon={MESSAGE_ICONS[message.tone]} tone={message.tone} />
       <View style={layoutStyles.fill}>
@@ -73,12 +69,14 @@ const TOAST_CONFIG = {
 };
 
 export function ToastHost(): ReactElement {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 4} />;
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top} />;
 }
 
 const styles = StyleSheet.create({
   toast: {
     alignSelf: 'stretch',
+    // Larger than a screen's header, so that none of its text shows around the corners.
+    marginHorizontal: 8,
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',

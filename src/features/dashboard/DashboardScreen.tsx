@@ -9,7 +9,7 @@ import { Alerts } from './Alerts';
 import { BalancesCard } from './BalancesCard';
 import { EngineTitle } from './EngineTitle';
 import { EquityCurve } from './EquityCurve';
-import { EquityHeadline, EquityHeadlineSkeleton } from './EquityHeadline';
+import { EquityHeadline, EquityHeadlineSkeleton, UnknownEquityHeadline } from './EquityHeadline';
 
 const CHART_RANGE_DAYS = 30;
 
@@ -25,7 +25,12 @@ export function DashboardScreen(): ReactElement {
     <TabScreen title={<EngineTitle />} staleDataTime={account.staleDataTime}>
       <ScreenScrollView>
         <Alerts />
-        <QueryContent query={account} subject="Account" skeleton={<EquityHeadlineSkeleton />}>
+        <QueryContent
+          query={account}
+          subject="Account"
+          skeleton={<EquityHeadlineSkeleton />}
+          renderNotLoaded={(message) => <UnknownEquityHeadline>{message}</UnknownEquityHeadline>}
+        >
           {(accountData) => (
             <EquityHeadline
               account={accountData}

@@ -8,11 +8,11 @@ import { formatTimestamp, formatTimeWithSeconds } from '@/format/time';
 import { isAccountOutdated } from '@/model/alerts';
 import type { PerformanceStats } from '@/model/performance';
 import type { EngineQuery } from '@/queries/useEngineQuery';
+import { Card } from '@/ui/Card';
 import type { ScrubStore } from '@/ui/charts/scrubStore';
 import { layoutStyles } from '@/ui/layoutStyles';
 import { Text } from '@/ui/Text';
-import { useColors } from '@/ui/theme';
-import { RADIUS, TYPOGRAPHY } from '@/ui/tokens';
+import { TYPOGRAPHY } from '@/ui/tokens';
 import { useToday } from '@/ui/useClockValue';
 
 function UpdatedLabel({ asOf }: { asOf: number }): ReactElement {
@@ -36,16 +36,15 @@ interface EquityCurveProps {
 
 /** Takes the height that the other cards leave, so that Controls is visible without scrolling. */
 export function EquityCurve({ performance, asOf, scrubStore }: EquityCurveProps): ReactElement {
-  const colors = useColors();
-  const skeleton = (
-    <View style={[styles.chart, styles.skeleton, { backgroundColor: colors.surface }]} />
-  );
   return (
     <View style={styles.section}>
       <QueryContent
         query={performance}
         subject="Equity curve"
-        skeleton={skeleton}
+        skeleton={<Card style={styles.chart} />}
+        renderNotLoaded={(message) => (
+          <Card style={[styles.chart, styles.centered]}>{message}</Card>
+        )}
         style={styles.content}
       >
         {({ equityCurve }) => (
@@ -66,6 +65,6 @@ const styles = StyleSheet.create({
   section: { flexGrow: 1, gap: 6 },
   content: { flexGrow: 1, justifyContent: 'center' },
   chart: { flexGrow: 1, minHeight: 72 },
-  skeleton: { borderRadius: RADIUS.card },
+  centered: { alignItems: 'center', justifyContent: 'center' },
   captions: { minHeight: TYPOGRAPHY.caption.lineHeight },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAmountFormat } from '@/components/AmountFormat';
 import { useUpdateSettings } from '@/components/useUpdateSettings';
-import { formatSignedPercent } from '@/format/numbers';
+import { formatSignedPercent, UNKNOWN_VALUE } from '@/format/numbers';
 import { formatDate, getStartOfDay } from '@/format/time';
 import type { Account } from '@/model/account';
 import { getDailyPnlPercent } from '@/model/displayChecks';
@@ -101,6 +101,21 @@ export function EquityHeadline({ account, points, scrubStore }: EquityHeadlinePr
         </ChangeFlash>
         <Text tone="secondary">{period}</Text>
       </View>
+    </View>
+  );
+}
+
+/** Keeps the headline's layout while the account cannot be read. `children` say so. */
+export function UnknownEquityHeadline({ children }: { children: ReactElement }): ReactElement {
+  return (
+    <View accessible style={styles.headline}>
+      <Text variant="caption" tone="secondary">
+        Equity
+      </Text>
+      <Text variant="display" tone="secondary">
+        {UNKNOWN_VALUE}
+      </Text>
+      {children}
     </View>
   );
 }

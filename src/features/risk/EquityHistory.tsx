@@ -34,6 +34,11 @@ export function EquityHistory({ stats, scrubStore }: EquityHistoryProps): ReactE
   );
 }
 
+/** Takes the chart's height while it cannot be read. `children` say so. */
+export function UnknownEquityHistory({ children }: { children: ReactElement }): ReactElement {
+  return <Card style={[styles.chart, styles.centered]}>{children}</Card>;
+}
+
 export function EquityHistorySkeleton(): ReactElement {
   return (
     <View style={styles.history}>
@@ -46,4 +51,5 @@ export function EquityHistorySkeleton(): ReactElement {
 const styles = StyleSheet.create({
   history: { gap: 4, marginBottom: 4 },
   chart: { height: 164 },
+  centered: { alignItems: 'center', justifyContent: 'center' },
 });

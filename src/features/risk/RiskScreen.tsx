@@ -4,7 +4,7 @@ import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { TabScreen } from '@/components/TabScreen';
 import { usePerformance, useRisk } from '@/queries/engineQueries';
 import { useScrubStore } from '@/ui/charts/scrubStore';
-import { EquityHistory, EquityHistorySkeleton } from './EquityHistory';
+import { EquityHistory, EquityHistorySkeleton, UnknownEquityHistory } from './EquityHistory';
 import { LimitsCard } from './LimitsCard';
 import { MAX_RANGE_DAYS, PerformanceHeader } from './PerformanceHeader';
 import { ResultCards } from './ResultCards';
@@ -39,7 +39,12 @@ export function RiskScreen(): ReactElement {
           rangeDays={rangeDays}
           onRangeChange={setRangeDays}
         />
-        <QueryContent query={performance} subject="Performance" skeleton={skeleton}>
+        <QueryContent
+          query={performance}
+          subject="Performance"
+          skeleton={skeleton}
+          renderNotLoaded={(message) => <UnknownEquityHistory>{message}</UnknownEquityHistory>}
+        >
           {(stats) => (
             <>
               <EquityHistory stats={stats} scrubStore={scrubStore} />
