@@ -7,6 +7,9 @@ import type { MockEngine } from '../mock-engine/createMockEngine';
 import { confirmFlatten, getButton } from './interactions';
 import { waitForText, type Scenario } from './Scenario';
 
+/** A chart is the last part of its screen to be drawn. */
+const CHART_LABEL = /^High /;
+
 export interface DataScreen extends Scenario {
   /** The endpoint that supplies the screen's main content. */
   endpoint: ReadEndpoint;
@@ -37,7 +40,7 @@ export async function lockApp(page: Page, biometricResult: string): Promise<void
 }
 
 export const DATA_SCREENS: DataScreen[] = [
-  { name: 'Dashboard', endpoint: 'account', expectedText: 'Past 30 days' },
+  { name: 'Dashboard', endpoint: 'account', expectedText: CHART_LABEL },
   { name: 'Positions', url: '/positions', endpoint: 'positions', expectedText: /^\d+ open/ },
   {
     name: 'Orders',
@@ -47,7 +50,7 @@ export const DATA_SCREENS: DataScreen[] = [
     expectedText: 'Filled',
   },
   { name: 'Signals', url: '/signals', endpoint: 'signals', expectedText: 'What blocks trades' },
-  { name: 'Risk', url: '/risk', endpoint: 'performance', expectedText: 'Win rate' },
+  { name: 'Risk', url: '/risk', endpoint: 'performance', expectedText: CHART_LABEL },
   { name: 'Log', url: '/log', endpoint: 'logs', expectedText: 'META at' },
   {
     name: 'Position',
@@ -83,7 +86,7 @@ export const OTHER_SCREENS: Scenario[] = [
   {
     name: 'Edit connection',
     url: '/edit-connection',
-    interact: clickButtons('Advanced', 'Add header'),
+    interact: clickButtons(/^Advanced/, 'Add header'),
     expectedText: 'Header 1 name',
   },
   { name: 'Check engine', url: '/check-engine', expectedText: /^Check again$/ },

@@ -1,5 +1,11 @@
 import { completeScenario, type Scenario } from '@dev/browser/Scenario';
-import { ALL_SCREENS, CONTROL_SHEETS, DATA_SCREENS, setLiveMode } from '@dev/browser/screens';
+import {
+  ALL_SCREENS,
+  CONTROL_SHEETS,
+  DATA_SCREENS,
+  setLiveMode,
+  type DataScreen,
+} from '@dev/browser/screens';
 import type { MockOptions } from '@dev/mock-engine/options';
 import { clearData, setExtremeValues } from './engineStates';
 import { SINGLE_STATES } from './singleStates';
@@ -12,6 +18,8 @@ export interface Group {
   isSmall?: boolean;
 }
 
+const DETAIL_SCREENS = DATA_SCREENS.filter(({ url }) => typeof url === 'function');
+const OVERVIEW_SCREENS = DATA_SCREENS.filter((screen) => !DETAIL_SCREENS.includes(screen));
 const SCREENS_WITH_FIGURES = [...DATA_SCREENS, ...CONTROL_SHEETS];
 
 /** Applies `changes` to each scenario. Both versions of `prepareEngine` run. */
@@ -26,8 +34,12 @@ function extendScenarios(scenarios: Scenario[], changes: Partial<Scenario>): Sce
   }));
 }
 
-function failMainEndpoint(fault: MockOptions['fault'], expectedText: RegExp): Scenario[] {
-  return DATA_SCREENS.map((screen) => ({
+function failMainEndpoint(
+  screens: DataScreen[],
+  fault: MockOptions['fault'],
+  expectedText: string,
+): Scenario[] {
+  return screens.map((screen) => ({
     ...screen,
     prepareEngine: (engine) => engine.setOptions({ fault, faultEndpoint: screen.endpoint }),
     expectedText,
@@ -79,10 +91,14 @@ export const GROUPS: Group[] = [
       expectedText: /^0 positions|^No |^Not enough|not found$|is closed$/,
     }),
   },
-  { name: 'error', scenarios: failMainEndpoint('server-error', /had an error|HTTP 503/) },
+  { name: 'error', scenarios: failMainEndpoint(DATA_SCREENS, 'server-error', 'HTTP 503') },
   {
     name: 'malformed',
-    scenarios: failMainEndpoint('malformed-field', /Unexpected data|could not be read/),
+    scenarios: [
+      ...failMainEndpoint(OVERVIEW_SCREENS, 'malformed-field', 'Unexpected data'),
+      // One malformed field need not be in the row that a detail screen shows.
+      ...failMainEndpoint(DETAIL_SCREENS, 'malformed-json', 'Unexpected data'),
+    ],
   },
   {
     name: 'offline',

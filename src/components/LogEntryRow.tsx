@@ -59,6 +59,14 @@ export const LogEntryRow = memo(function LogEntryRow({
   const message = getVisibleText(entry.message);
   const reason = getVisibleText(entry.reason ?? '');
   const time = customTime ?? formatTimeWithSeconds(entry.ts);
+  const labelParts = [
+    message,
+    time,
+    hasSourceLabel && 'Log',
+    levelBadge && level,
+    category,
+    reason,
+  ];
 
   return (
     <TimelineRow
@@ -82,7 +90,7 @@ export const LogEntryRow = memo(function LogEntryRow({
       time={time}
       hasConnector={hasConnector}
       isExpanded={isExpanded}
-      accessibilityLabel={[message, reason, level, category, time].filter(Boolean).join(', ')}
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       onPress={toggleExpansion}
     />
   );

@@ -15,6 +15,8 @@ export function ScreenScrollView({ children }: { children: ReactNode }): ReactEl
   return (
     <ScrollView
       ref={scrollViewRef}
+      // Lets a hardware keyboard scroll a screen that has no control.
+      tabIndex={0}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -25,6 +25,7 @@ interface TimelineRowProps {
   hasConnector: boolean;
   /** Shows the whole text and makes it selectable. Undefined for a row that does not expand. */
   isExpanded?: boolean;
+  /** Must keep the order of the visible text, which is what a voice control user says. */
   accessibilityLabel: string;
   onPress: () => void;
   testID?: string;

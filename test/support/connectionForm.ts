@@ -17,7 +17,7 @@ export async function submitConnection({ url = EXAMPLE_ENGINE_URL, token = MOCK_
 }
 
 export async function addHeader(name: string, value: string) {
-  if (!screen.queryByRole('button', { name: 'Add header' })) await pressButton('Advanced');
+  if (!screen.queryByRole('button', { name: 'Add header' })) await pressButton(/^Advanced/);
   await pressButton('Add header');
   const rowNumber = screen.getAllByLabelText(/^Header \d+ name$/).length;
   await typeText(`Header ${rowNumber} name`, name);

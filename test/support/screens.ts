@@ -36,7 +36,7 @@ export const SCREENS = [
     text: 'Order ID',
   },
   { name: 'Signals', tab: 'Signals', text: 'Today' },
-  { name: 'signal detail', tab: 'Signals', buttons: [/^AMD, BUY/], text: 'Checklist' },
+  { name: 'signal detail', tab: 'Signals', buttons: [/^AMD BUY/], text: 'Checklist' },
   { name: 'Risk', tab: 'Risk', text: 'Max drawdown' },
   { name: 'Log', tab: 'Log', text: 'Today' },
   { name: 'the category sheet', tab: 'Log', buttons: ['Category'], text: 'All categories' },

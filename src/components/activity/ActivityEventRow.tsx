@@ -35,7 +35,7 @@ const SignalEventRow = memo(function SignalEventRow({
       tone={SIGNAL_ACTION_TONES[signal.action]}
       title={title}
       subtitle={reason === '' ? 'Signal' : `Signal · ${reason}`}
-      accessibilityLabel={[`Signal: ${title}`, reason, rowProps.time].filter(Boolean).join(', ')}
+      accessibilityLabel={[title, rowProps.time, 'Signal', reason].filter(Boolean).join(', ')}
       onPress={() => router.navigate(getSignalHref(getSignalKey(signal)))}
     />
   );
@@ -61,7 +61,7 @@ const OrderEventRow = memo(function OrderEventRow({
       subtitle={['Order', status, ...prices].join(' · ')}
       time={time}
       hasConnector={hasConnector}
-      accessibilityLabel={`Order: ${[size, type, ...prices, status, time].join(', ')}`}
+      accessibilityLabel={[size, type, time, 'Order', status, ...prices].join(', ')}
       onPress={() => router.navigate(getOrderHref(orderKey))}
     />
   );

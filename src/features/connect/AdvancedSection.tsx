@@ -72,7 +72,6 @@ export function AdvancedSection({ reusableHeaders }: AdvancedSectionProps): Reac
   return (
     <View>
       <RowPressable
-        aria-label="Advanced"
         aria-expanded={isExpanded}
         onPress={() => setState(isExpanded ? 'collapsed' : 'expanded')}
         style={[layoutStyles.row, styles.inset]}

@@ -33,7 +33,6 @@ export const SignalRow = memo(function SignalRow({
   return (
     <RowPressable
       testID="signal-row"
-      aria-label={`${symbol}, ${action}, confidence ${confidence}, ${pass} of ${total} checks passed, ${reason}, ${time}`}
       onPress={() => router.navigate(getSignalHref(getSignalKey(signal)))}
       style={hasDivider && styles.dividedRow}
     >
@@ -46,7 +45,12 @@ export const SignalRow = memo(function SignalRow({
         </View>
         <View style={[layoutStyles.row, styles.results]}>
           <CheckResultIcons checks={checks} />
-          <Text variant="heading" isTabular style={styles.confidence}>
+          <Text
+            variant="heading"
+            isTabular
+            aria-label={`confidence ${confidence}, ${pass} of ${total} checks passed`}
+            style={styles.confidence}
+          >
             {confidence}
           </Text>
         </View>

@@ -131,16 +131,16 @@ describe('extra headers', () => {
   test('the section stays expanded while an error is corrected', async () => {
     await openConnectScreen();
     await addHeader('X-Key', '');
-    await pressButton('Advanced');
+    await pressButton(/^Advanced/);
     await submitConnection();
     await typeText('Header 1 value', 'a');
-    expect(getButton('Advanced')).toBeExpanded();
+    expect(getButton(/^Advanced/)).toBeExpanded();
   });
 
   test('an invalid one expands the collapsed section', async () => {
     await openConnectScreen();
     await addHeader('X-Key', '');
-    await pressButton('Advanced');
+    await pressButton(/^Advanced/);
     await submitConnection();
     expect(screen.getByText('Enter a value.')).toBeVisible();
   });

@@ -16,7 +16,7 @@ test('a row reads as one sentence', async () => {
   const ts = new Date(2025, 2, 4, 10, 33, 47).toISOString();
   const fields = { ts, level: 'warn', category: 'risk', message: 'Near limit', reason: 'Halved' };
   await renderLog(createPage([createLogEntry(fields)]));
-  expect(getButton('Near limit, Halved, Warn, Risk, 10:33:47')).toBeVisible();
+  expect(getButton('Near limit, 10:33:47, Warn, Risk, Halved')).toBeVisible();
 });
 
 test('shows a heading for each day', async () => {

@@ -28,7 +28,7 @@ describe('rows', () => {
   test('a row reads as one sentence', async () => {
     await renderOrders([createOrder()]);
     expect(screen.getByTestId('order-row')).toHaveAccessibleName(
-      /^AAPL, Buy 10, Limit \$99\.50, New, \d\d:\d\d$/,
+      /^AAPL, New, Buy 10, Limit \$99\.50, \d\d:\d\d$/,
     );
   });
 

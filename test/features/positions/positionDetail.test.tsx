@@ -82,7 +82,7 @@ describe('the route', () => {
 
   test('opens the short of a symbol that is also held long', async () => {
     await renderPositions([createPosition(), createPosition({ side: 'short', qty: 3 })]);
-    await pressButton(/^AAPL, Short/);
+    await pressButton(/^AAPL .* Short/);
     expect(getField('Quantity')).toHaveTextContent('Quantity3');
   });
 
@@ -135,7 +135,7 @@ describe('a position that the response lacks', () => {
     engine.setResponse('positions', []);
     engine.setResponse('orders', [createOrder({ side: 'sell', status: 'filled' })]);
     await advanceTime(10_000);
-    expect(getButton(/^Order: Sell 10/)).toBeVisible();
+    expect(getButton(/^Sell 10,/)).toBeVisible();
   });
 });
 

@@ -30,7 +30,7 @@ describe('rows', () => {
   test('a row reads as one sentence', async () => {
     await renderPositions([createPosition()]);
     expect(screen.getByTestId('position-row')).toHaveAccessibleName(
-      'AAPL, Long 10, average $100.00, last $110.00, unrealized P/L +$100.00, +10.00%',
+      'AAPL last $110.00 unrealized P/L +$100.00 Long 10 · avg $100.00 +10.00%',
     );
   });
 
@@ -56,7 +56,7 @@ describe('rows', () => {
   test('Hide amounts masks quantities and P/L, and keeps prices and percentages', async () => {
     await renderPositions([createPosition()], { settings: { hideAmounts: true } });
     expect(screen.getByTestId('position-row')).toHaveAccessibleName(
-      'AAPL, Long hidden, average $100.00, last $110.00, unrealized P/L hidden, +10.00%',
+      'AAPL last $110.00 unrealized P/L hidden Long hidden · avg $100.00 +10.00%',
     );
     expect(screen.queryByText(/Long 10|\+\$100|1,100/)).toBeNull();
   });

@@ -8,7 +8,7 @@ import { getRequests } from '@test/support/requests';
 
 async function openSignal(fields = {}) {
   const app = await renderApp({ url: '/signals', responses: { signals: [createSignal(fields)] } });
-  await pressButton(/, confidence /);
+  await pressButton(/ confidence /);
   return app;
 }
 

@@ -29,7 +29,7 @@ function createSignals(...symbols: string[]) {
 test('a row reads as one sentence', async () => {
   const createdAt = new Date(2025, 2, 4, 10, 41).toISOString();
   await renderSignals(createPage([createSignal({ createdAt, checks: [createCheck()] })]));
-  const name = 'AAPL, BUY, confidence 80, 1 of 6 checks passed, Breakout on volume, 10:41';
+  const name = 'AAPL BUY confidence 80, 1 of 6 checks passed Breakout on volume 10:41';
   expect(getButton(name)).toBeVisible();
 });
 

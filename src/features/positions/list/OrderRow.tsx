@@ -41,7 +41,7 @@ export const OrderRow = memo(function OrderRow({
   return (
     <RowPressable
       testID="order-row"
-      aria-label={[order.symbol, ...details, status, time].join(', ')}
+      aria-label={[order.symbol, status, ...details, time].join(', ')}
       onPress={() => router.navigate(getOrderHref(orderKey))}
       style={rowStyles.row}
     >

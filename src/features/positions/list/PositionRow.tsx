@@ -8,6 +8,7 @@ import { formatEnumValue } from '@/format/text';
 import { checkUnrealizedPnlPercent } from '@/model/displayChecks';
 import type { Position } from '@/model/position';
 import { ChangeFlash } from '@/ui/ChangeFlash';
+import { getSpokenText } from '@/ui/getSpokenText';
 import { RowPressable } from '@/ui/RowPressable';
 import { Text } from '@/ui/Text';
 import { getSignTone } from '@/ui/theme';
@@ -35,12 +36,10 @@ export const PositionRow = memo(function PositionRow({
   const pnl = formatAmount(position.unrealizedPnl, { isSigned: true });
   const percent = formatSignedPercent(pnlPercent);
   const note = conflictingValue === null ? null : describePnlConflict(conflictingValue);
-  const summary = `${position.symbol}, ${size}, average ${averagePrice}, last ${lastPrice}, unrealized P/L ${pnl}, ${percent}`;
 
   return (
     <RowPressable
       testID="position-row"
-      aria-label={note === null ? summary : `${summary}. ${note}`}
       onPress={() => router.navigate(getPositionHref(positionKey))}
       style={rowStyles.row}
     >
@@ -60,6 +59,7 @@ export const PositionRow = memo(function PositionRow({
               variant="heading"
               tone={getSignTone(position.unrealizedPnl)}
               isTabular
+              aria-label={`unrealized P/L ${getSpokenText(pnl)}`}
               maxFontSizeMultiplier={MAX_PNL_FONT_SCALE}
             >
               {pnl}
