@@ -26,7 +26,7 @@ function ProblemNotice({
   const statusTime = useStatus().staleDataTime;
   const updateTime = staleDataTime ?? statusTime;
   const timestamp = updateTime === null ? null : formatTimestamp(updateTime, today);
-  const titleSuffix = timestamp === null ? '' : ` — last updated ${timestamp}`;
+  const titleSuffix = timestamp === null ? '' : ` — last\u00A0updated\u00A0${timestamp}`;
 
   if (problem === 'offline')
     return <Notice icon={WifiOff} tone="warning" title={`Offline${titleSuffix}`} />;
