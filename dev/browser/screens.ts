@@ -79,7 +79,7 @@ export const DATA_SCREENS: DataScreen[] = [
   },
 ];
 
-export const OTHER_SCREENS: Scenario[] = [
+const OTHER_SCREENS: Scenario[] = [
   { name: 'Welcome', storedSession: { session: 'none' }, expectedText: 'Explore Demo' },
   { name: 'Connect', url: '/connect', storedSession: { session: 'none' }, expectedText: 'Test' },
   { name: 'Settings', url: '/settings', expectedText: 'Version 1.4.2' },
@@ -118,7 +118,7 @@ export const CONTROL_SHEETS: Scenario[] = [
   { name: 'Flatten sheet', interact: clickButtons('Flatten all'), expectedText: 'Flatten 5' },
 ];
 
-export const OTHER_SHEETS: Scenario[] = [
+const OTHER_SHEETS: Scenario[] = [
   {
     name: 'Flatten progress sheet',
     prepareEngine: (engine) => engine.setOptions({ unclosableSymbol: 'TSLA' }),
