@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { StoredSessionOptions } from '../fakes/storeSession';
 import type { MockEngine } from '../mock-engine/createMockEngine';
-
-/** Longer than a sheet's slide and a bar's animation, which Playwright cannot observe. */
-const ANIMATION_DURATION_MS = 600;
+import { waitForAnimations } from './interactions';
 
 /** The steps that bring the preview to one screen or sheet, in one state. */
 export interface Scenario {
@@ -39,5 +37,5 @@ export async function completeScenario(
   await waitForText(page, expectedText);
   const skeleton = page.getByRole('progressbar', { name: 'Loading' }).first();
   await skeleton.waitFor({ state: isLoading ? 'visible' : 'hidden' });
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await waitForAnimations(page);
 }

@@ -1,12 +1,23 @@
 import type { Locator, Page } from '@playwright/test';
 
+/** Longer than a sheet's slide and a bar's animation, which Playwright cannot observe. */
+const ANIMATION_DURATION_MS = 600;
+
+export function waitForAnimations(page: Page): Promise<void> {
+  return page.waitForTimeout(ANIMATION_DURATION_MS);
+}
+
 export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
 /** Presses "Hold to flatten" without releasing it. */
 async function startHold(page: Page): Promise<void> {
-  await getButton(page, 'Hold to flatten').hover();
+  const button = getButton(page, 'Hold to flatten');
+  await button.hover();
+  // A sheet that is still sliding moves the button away from the pointer.
+  await waitForAnimations(page);
+  await button.hover();
   await page.mouse.down();
   await page.getByText('Keep holding…').waitFor();
 }
