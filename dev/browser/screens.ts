@@ -1,8 +1,8 @@
 /** Every screen and sheet of the app, populated. */
 import type { Page } from '@playwright/test';
 import type { ReadEndpoint } from '@/engine/endpoints';
-import { assignOrderKeys } from '@/model/order';
-import { getSignalKey } from '@/model/signal';
+import { assignOrderKeys } from '@/model/api/order';
+import { getSignalKey } from '@/model/api/signal';
 import type { MockEngine } from '../mock-engine/createMockEngine';
 import { confirmFlatten, getButton } from './interactions';
 import { waitForText, type Scenario } from './Scenario';

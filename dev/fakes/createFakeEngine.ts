@@ -10,9 +10,9 @@ import { createRandom } from '@/engine/demo/createRandom';
 import type { DemoData, Holding } from '@/engine/demo/DemoData';
 import { getSignedValue, getUnrealizedPnl } from '@/engine/demo/derivedFigures';
 import type { EngineClient } from '@/engine/EngineClient';
-import { roundToCents } from '@/model/arithmetic';
-import type { ControlAction } from '@/model/control';
-import { isWorkingOrder, type Order } from '@/model/order';
+import { roundToCents } from '@/model/figures/arithmetic';
+import type { ControlAction } from '@/model/api/control';
+import { isWorkingOrder, type Order } from '@/model/api/order';
 
 const FILL_INTERVAL_MS = 900;
 const PRICE_INTERVAL_MS = 2000;

@@ -1,7 +1,7 @@
 import { READ_ENDPOINTS } from '@/engine/endpoints';
 import { parseJson } from '@/engine/http/parseJson';
-import { CONTROL_ACTIONS, type ControlResponse } from '@/model/control';
-import { getValueAtPath } from '@/model/validation';
+import { CONTROL_ACTIONS, type ControlResponse } from '@/model/api/control';
+import { getValueAtPath } from '@/model/parsing/validation';
 import { createFakeEngine, type FakeEngine } from '../fakes/createFakeEngine';
 import { injectFault, waitForDuration } from './injectFault';
 import { createResponse, type MockRequest, type MockResponse } from './messages';

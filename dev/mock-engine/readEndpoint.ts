@@ -1,8 +1,8 @@
 import type { ReadEndpoint } from '@/engine/endpoints';
 import type { EngineClient } from '@/engine/EngineClient';
-import type { Page } from '@/model/list';
-import { LOG_LEVELS } from '@/model/logEntry';
-import { SIGNAL_ACTIONS } from '@/model/signal';
+import type { Page } from '@/model/parsing/list';
+import { LOG_LEVELS } from '@/model/api/logEntry';
+import { SIGNAL_ACTIONS } from '@/model/api/signal';
 
 const DEFAULT_RANGE_DAYS = 30;
 export const TIME_FIELD_PATTERN = /^(t|ts|asOf|serverTime|\w+At)$/;

@@ -7,7 +7,7 @@ import {
   type Report,
 } from '@/engine/diagnostics/report';
 import { formatLatency } from '@/format/time';
-import { describeProblem } from '@/model/validation';
+import { describeProblem } from '@/model/parsing/validation';
 
 const TITLE_WIDTH = 17;
 const DETAIL_INDENT = ' '.repeat(10);

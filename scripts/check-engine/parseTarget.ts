@@ -1,5 +1,8 @@
-import { createConnectionFormSchema, type ConnectionDraft } from '@/model/connectionForm';
-import type { Credentials } from '@/model/connection';
+import {
+  createConnectionFormSchema,
+  type ConnectionDraft,
+} from '@/model/connection/connectionForm';
+import type { Credentials } from '@/model/connection/connection';
 
 type Environment = Partial<Record<string, string>>;
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { timestampSchema, tradingDateSchema } from '@/model/fields';
+import { timestampSchema, tradingDateSchema } from '@/model/parsing/fields';
 import { DOCUMENTED_MODELS, type DocumentedModel } from './models';
 
 export type JsonSchema = z.core.JSONSchema.BaseSchema;

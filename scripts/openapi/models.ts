@@ -1,14 +1,14 @@
 /** The documentation of each model. It is kept out of src/ so that the app does not bundle it. */
 import type * as z from 'zod';
-import { accountSchema } from '@/model/account';
-import { controlResponseSchema } from '@/model/control';
-import { logEntrySchema } from '@/model/logEntry';
-import { orderSchema } from '@/model/order';
-import { dailyPnlSchema, equityPointSchema, performanceSchema } from '@/model/performance';
-import { positionSchema } from '@/model/position';
-import { riskSchema } from '@/model/risk';
-import { checkSchema, signalSchema } from '@/model/signal';
-import { statusSchema } from '@/model/status';
+import { accountSchema } from '@/model/api/account';
+import { controlResponseSchema } from '@/model/api/control';
+import { logEntrySchema } from '@/model/api/logEntry';
+import { orderSchema } from '@/model/api/order';
+import { dailyPnlSchema, equityPointSchema, performanceSchema } from '@/model/api/performance';
+import { positionSchema } from '@/model/api/position';
+import { riskSchema } from '@/model/api/risk';
+import { checkSchema, signalSchema } from '@/model/api/signal';
+import { statusSchema } from '@/model/api/status';
 
 export interface DocumentedModel {
   schema: z.ZodObject<z.ZodRawShape>;

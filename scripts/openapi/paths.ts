@@ -1,7 +1,7 @@
 import type { ReadEndpoint } from '@/engine/endpoints';
-import { CONTROL_ACTIONS } from '@/model/control';
-import { LOG_CATEGORIES, LOG_LEVELS } from '@/model/logEntry';
-import { SIGNAL_ACTIONS } from '@/model/signal';
+import { CONTROL_ACTIONS } from '@/model/api/control';
+import { LOG_CATEGORIES, LOG_LEVELS } from '@/model/api/logEntry';
+import { SIGNAL_ACTIONS } from '@/model/api/signal';
 import { getSchemaUri, type JsonSchema } from './createComponentSchemas';
 import type { DOCUMENTED_MODELS } from './models';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { getChecklist } from '@/model/checklist';
-import { CHECK_KEYS, type Check } from '@/model/signal';
+import { getChecklist } from '@/model/history/checklist';
+import { CHECK_KEYS, type Check } from '@/model/api/signal';
 import { useToneColor } from '@/ui/theme';
 
 const ICON_SIZE = 15;

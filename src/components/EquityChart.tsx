@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { formatDate } from '@/format/time';
-import type { EquityPoint } from '@/model/performance';
+import type { EquityPoint } from '@/model/api/performance';
 import { Card } from '@/ui/Card';
 import { ChartFrame } from '@/ui/charts/ChartFrame';
 import { getValueRange } from '@/ui/charts/chartGeometry';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/ui/Button';
+import { Button } from '@/ui/buttons/Button';
 import { ForgetSheet } from './ForgetSheet';
 
 /** Offers Forget on a screen from which Settings cannot be reached. */

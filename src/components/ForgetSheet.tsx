@@ -2,9 +2,9 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSessionActions } from '@/session/SessionContext';
-import { Button } from '@/ui/Button';
-import { Notice } from '@/ui/Notice';
-import { Sheet, SheetHeader } from '@/ui/Sheet';
+import { Button } from '@/ui/buttons/Button';
+import { Notice } from '@/ui/feedback/Notice';
+import { Sheet, SheetHeader } from '@/ui/sheet/Sheet';
 
 interface ForgetSheetProps {
   isOpen: boolean;

@@ -5,10 +5,10 @@ import { memo, type ReactElement } from 'react';
 import { getExcerpt } from '@/format/matches';
 import { formatEnumValue } from '@/format/text';
 import { formatTimeWithSeconds } from '@/format/time';
-import type { LogEntry } from '@/model/logEntry';
+import type { LogEntry } from '@/model/api/logEntry';
 import { HighlightedText } from '@/ui/HighlightedText';
 import { Text } from '@/ui/Text';
-import { TimelineRow } from '@/ui/TimelineRow';
+import { TimelineRow } from '@/ui/rows/TimelineRow';
 import { getLogCategoryIcon } from './getLogCategoryIcon';
 
 const LEVEL_BADGES = {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStatus } from '@/queries/engineQueries';
 import { useIsEngineOffline } from '@/queries/useEngineQuery';
 import { Chip } from '@/ui/Chip';
-import { Skeleton } from '@/ui/Skeleton';
+import { Skeleton } from '@/ui/feedback/Skeleton';
 import { RADIUS } from '@/ui/tokens';
 
 export function ModeChip(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { formatCount } from '@/format/numbers';
-import type { List } from '@/model/list';
-import type { Position } from '@/model/position';
-import { sumPositions, type Total } from '@/model/positionTotals';
+import type { List } from '@/model/parsing/list';
+import type { Position } from '@/model/api/position';
+import { sumPositions, type Total } from '@/model/positions/positionTotals';
 import { Stat, StatRow } from '@/ui/Stat';
 import { getSignTone } from '@/ui/theme';
 import { useAmountFormat } from './AmountFormat';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { SignalAction } from '@/model/signal';
+import type { SignalAction } from '@/model/api/signal';
 import { Chip } from '@/ui/Chip';
 import type { Tone } from '@/ui/theme';
 

@@ -1,5 +1,5 @@
 import { formatEnumValue } from '@/format/text';
-import type { Order } from '@/model/order';
+import type { Order } from '@/model/api/order';
 import type { Tone } from '@/ui/theme';
 import type { AmountFormat } from './AmountFormat';
 

@@ -1,5 +1,5 @@
 import { useRoute, type Href } from 'expo-router';
-import { getValueAtPath } from '@/model/validation';
+import { getValueAtPath } from '@/model/parsing/validation';
 
 // Identifiers are query parameters, because a symbol such as BRK/B is not a path segment.
 

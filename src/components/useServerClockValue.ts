@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { EngineStatus } from '@/model/status';
+import type { EngineStatus } from '@/model/api/status';
 import { queryKeys } from '@/session/queryKeys';
 import { useSession } from '@/session/SessionContext';
 import { useClockValue } from '@/ui/useClockValue';

@@ -1,8 +1,8 @@
 import { describeEngineError } from '@/engine/describeEngineError';
 import type { EngineClient } from '@/engine/EngineClient';
 import { toEngineError, type EngineError } from '@/engine/EngineError';
-import type { ControlAction } from '@/model/control';
-import type { EngineStatus } from '@/model/status';
+import type { ControlAction } from '@/model/api/control';
+import type { EngineStatus } from '@/model/api/status';
 
 /** A timeout and a conflict are the 4xx statuses that do not prove that nothing ran. */
 const INCONCLUSIVE_HTTP_STATUSES = [408, 409];

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Sheet } from '@/ui/Sheet';
-import { SheetPreloader } from '@/ui/SheetPreloader';
+import { Sheet } from '@/ui/sheet/Sheet';
+import { SheetPreloader } from '@/ui/sheet/SheetPreloader';
 import { useFlattenRun, useIsActionPending } from './ControllerProvider';
 import { ACTION_LABELS } from './controlMessages';
 import { FlattenProgressContent } from './flatten/FlattenProgressContent';

@@ -1,10 +1,10 @@
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import type { ControlAction } from '@/model/control';
+import type { ControlAction } from '@/model/api/control';
 import type { HapticEffect, Services } from '@/services/Services';
 import { useServices } from '@/services/ServicesContext';
 import { useSession } from '@/session/SessionContext';
-import { showToast, type Message } from '@/ui/toast';
+import { showToast, type Message } from '@/ui/feedback/toast';
 import { describeRequest } from './controlMessages';
 import type { ControlRequest } from './ControlRequest';
 import { createController, type Controller } from './createController';

@@ -6,7 +6,7 @@ import { Divider } from '@/ui/Divider';
 import { Icon } from '@/ui/Icon';
 import { layoutStyles } from '@/ui/layoutStyles';
 import { Text } from '@/ui/Text';
-import { MESSAGE_ICONS } from '@/ui/toast';
+import { MESSAGE_ICONS } from '@/ui/feedback/toast';
 import { useToday } from '@/ui/useClockValue';
 import { useController } from './ControllerProvider';
 import { describeRequest } from './controlMessages';

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { ControlAction } from '@/model/control';
+import type { ControlAction } from '@/model/api/control';
 
 export type ControlSheetName = ControlAction | 'flattenProgress';
 export type OpenControlSheet = (name: ControlSheetName) => void;

@@ -1,6 +1,6 @@
-import type { ControlAction } from '@/model/control';
+import type { ControlAction } from '@/model/api/control';
 import { canIncreaseRisk, requiresBiometrics } from '@/model/controlRules';
-import type { EngineStatus, TradingMode } from '@/model/status';
+import type { EngineStatus, TradingMode } from '@/model/api/status';
 import { readCurrentStatus } from '@/queries/readCurrentStatus';
 import type { AuthenticationResult, Services } from '@/services/Services';
 import { queryKeys } from '@/session/queryKeys';

@@ -2,8 +2,8 @@ import {
   describeAuthenticationFailure,
   type FailureDescription,
 } from '@/components/describeAuthenticationFailure';
-import type { ControlAction } from '@/model/control';
-import type { Message } from '@/ui/toast';
+import type { ControlAction } from '@/model/api/control';
+import type { Message } from '@/ui/feedback/toast';
 import type { NotSentReason } from './checkConfirmation';
 import type { ControlRequest } from './ControlRequest';
 

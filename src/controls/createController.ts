@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { ControlAction } from '@/model/control';
+import type { ControlAction } from '@/model/api/control';
 import { showsControlEffect } from '@/model/controlRules';
-import type { List } from '@/model/list';
-import type { Position } from '@/model/position';
-import type { TradingMode } from '@/model/status';
+import type { List } from '@/model/parsing/list';
+import type { Position } from '@/model/api/position';
+import type { TradingMode } from '@/model/api/status';
 import { queryKeys } from '@/session/queryKeys';
 import { subscribeToStatus } from '@/session/subscribeToStatus';
 import {

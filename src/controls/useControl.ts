@@ -1,4 +1,4 @@
-import type { ControlAction } from '@/model/control';
+import type { ControlAction } from '@/model/api/control';
 import { getDisabledReason, type DisabledReason } from '@/model/controlRules';
 import { useFreshStatus } from '@/queries/engineQueries';
 import { useIsEngineOffline } from '@/queries/useEngineQuery';

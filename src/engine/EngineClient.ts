@@ -1,14 +1,14 @@
-import type { Account } from '@/model/account';
-import type { ControlAction, ControlResponse } from '@/model/control';
-import type { LogFilter, OrderFilter, SignalFilter } from '@/model/filters';
-import type { List, Page } from '@/model/list';
-import type { LogEntry } from '@/model/logEntry';
-import type { Order } from '@/model/order';
-import type { PerformanceStats } from '@/model/performance';
-import type { Position } from '@/model/position';
-import type { RiskSnapshot } from '@/model/risk';
-import type { Signal } from '@/model/signal';
-import type { EngineStatus } from '@/model/status';
+import type { Account } from '@/model/api/account';
+import type { ControlAction, ControlResponse } from '@/model/api/control';
+import type { LogFilter, OrderFilter, SignalFilter } from '@/model/api/filters';
+import type { List, Page } from '@/model/parsing/list';
+import type { LogEntry } from '@/model/api/logEntry';
+import type { Order } from '@/model/api/order';
+import type { PerformanceStats } from '@/model/api/performance';
+import type { Position } from '@/model/api/position';
+import type { RiskSnapshot } from '@/model/api/risk';
+import type { Signal } from '@/model/api/signal';
+import type { EngineStatus } from '@/model/api/status';
 
 export type PageRequest<Filter> = Filter & { cursor?: string };
 

@@ -1,4 +1,4 @@
-import type { Problem } from '@/model/validation';
+import type { Problem } from '@/model/parsing/validation';
 
 export type EngineErrorKind =
   | 'unreachable'

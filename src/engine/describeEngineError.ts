@@ -1,4 +1,4 @@
-import { describeProblem } from '@/model/validation';
+import { describeProblem } from '@/model/parsing/validation';
 import type { EngineError } from './EngineError';
 import { MAX_RESPONSE_MEGABYTES } from './limits';
 

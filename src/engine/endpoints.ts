@@ -1,14 +1,14 @@
-import { accountSchema, type Account } from '@/model/account';
-import { controlResponseSchema, type ControlResponse } from '@/model/control';
-import { validateList, validatePage, type List, type Page } from '@/model/list';
-import { logEntrySchema, type LogEntry } from '@/model/logEntry';
-import { orderSchema, type Order } from '@/model/order';
-import { performanceSchema, type PerformanceStats } from '@/model/performance';
-import { positionSchema, type Position } from '@/model/position';
-import { riskSchema, type RiskSnapshot } from '@/model/risk';
-import { signalSchema, type Signal } from '@/model/signal';
-import { statusSchema, type EngineStatus } from '@/model/status';
-import { validateValue, type ValidationResult } from '@/model/validation';
+import { accountSchema, type Account } from '@/model/api/account';
+import { controlResponseSchema, type ControlResponse } from '@/model/api/control';
+import { validateList, validatePage, type List, type Page } from '@/model/parsing/list';
+import { logEntrySchema, type LogEntry } from '@/model/api/logEntry';
+import { orderSchema, type Order } from '@/model/api/order';
+import { performanceSchema, type PerformanceStats } from '@/model/api/performance';
+import { positionSchema, type Position } from '@/model/api/position';
+import { riskSchema, type RiskSnapshot } from '@/model/api/risk';
+import { signalSchema, type Signal } from '@/model/api/signal';
+import { statusSchema, type EngineStatus } from '@/model/api/status';
+import { validateValue, type ValidationResult } from '@/model/parsing/validation';
 import { EngineError } from './EngineError';
 
 export const READ_ENDPOINTS = [

@@ -1,8 +1,8 @@
 /** Every age is measured against `serverTime`, because the phone's clock can differ from the engine's. */
 import { isEngineActive } from './controlRules';
-import { getDailyLoss, type DailyLoss } from './dailyLoss';
-import type { RiskSnapshot } from './risk';
-import type { StatusSummary } from './status';
+import { getDailyLoss, type DailyLoss } from './figures/dailyLoss';
+import type { RiskSnapshot } from './api/risk';
+import type { StatusSummary } from './api/status';
 
 const MAX_SCAN_LATENESS_MS = 2 * 60_000;
 const MAX_SCAN_AGE_MS = 15 * 60_000;

@@ -1,5 +1,5 @@
-import type { ControlAction } from './control';
-import type { EngineStatus, StatusSummary, TradingMode } from './status';
+import type { ControlAction } from './api/control';
+import type { EngineStatus, StatusSummary, TradingMode } from './api/status';
 
 /** A later scan is the engine's own schedule, not the effect of the request. */
 const MAX_SCAN_DELAY_MS = 60_000;

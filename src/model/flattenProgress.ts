@@ -1,6 +1,6 @@
-import type { List } from './list';
-import { getWorkingOrderSymbols, type Order } from './order';
-import type { Position } from './position';
+import type { List } from './parsing/list';
+import { getWorkingOrderSymbols, type Order } from './api/order';
+import type { Position } from './api/position';
 
 /** The responses of one check, all read after the flatten was sent. */
 export interface FlattenSnapshot {

@@ -1,11 +1,11 @@
-import type { Account } from '@/model/account';
-import type { OrderFilter } from '@/model/filters';
-import type { List } from '@/model/list';
-import type { Order } from '@/model/order';
-import type { PerformanceStats } from '@/model/performance';
-import type { Position } from '@/model/position';
-import type { RiskSnapshot } from '@/model/risk';
-import type { StatusSummary } from '@/model/status';
+import type { Account } from '@/model/api/account';
+import type { OrderFilter } from '@/model/api/filters';
+import type { List } from '@/model/parsing/list';
+import type { Order } from '@/model/api/order';
+import type { PerformanceStats } from '@/model/api/performance';
+import type { Position } from '@/model/api/position';
+import type { RiskSnapshot } from '@/model/api/risk';
+import type { StatusSummary } from '@/model/api/status';
 import { useSession } from '@/session/SessionContext';
 import {
   defineAccountQuery,

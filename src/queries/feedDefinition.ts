@@ -6,8 +6,8 @@ import {
   mergeFeeds,
   type Feed,
   type ItemAccessors,
-} from '@/model/feed';
-import type { Page } from '@/model/list';
+} from '@/model/history/feed';
+import type { Page } from '@/model/parsing/list';
 import type { QueryDefinition } from './queryDefinitions';
 
 /** Each search text is a query, so unused ones must not accumulate. */

@@ -1,15 +1,15 @@
 import type { QueryKey } from '@tanstack/react-query';
 import type { EngineClient, PageRequest } from '@/engine/EngineClient';
-import type { Feed, ItemAccessors } from '@/model/feed';
+import type { Feed, ItemAccessors } from '@/model/history/feed';
 import {
   matchesLogFilter,
   matchesSignalFilter,
   type LogFilter,
   type SignalFilter,
-} from '@/model/filters';
-import type { Page } from '@/model/list';
-import { getLogEntryKey, LOG_CATEGORIES, type LogEntry } from '@/model/logEntry';
-import { getSignalKey, type Signal } from '@/model/signal';
+} from '@/model/api/filters';
+import type { Page } from '@/model/parsing/list';
+import { getLogEntryKey, LOG_CATEGORIES, type LogEntry } from '@/model/api/logEntry';
+import { getSignalKey, type Signal } from '@/model/api/signal';
 import { queryKeys } from '@/session/queryKeys';
 import type { Session } from '@/session/Session';
 import { defineFeedQuery, type FeedSource } from './feedDefinition';

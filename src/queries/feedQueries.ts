@@ -1,9 +1,9 @@
 import { hashKey, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { Feed, ItemAccessors } from '@/model/feed';
-import type { LogFilter, SignalFilter } from '@/model/filters';
-import type { LogEntry } from '@/model/logEntry';
-import type { Signal } from '@/model/signal';
+import type { Feed, ItemAccessors } from '@/model/history/feed';
+import type { LogFilter, SignalFilter } from '@/model/api/filters';
+import type { LogEntry } from '@/model/api/logEntry';
+import type { Signal } from '@/model/api/signal';
 import { useSession } from '@/session/SessionContext';
 import { defineFeedQuery, type FeedSource } from './feedDefinition';
 import {

@@ -1,13 +1,13 @@
 import type { QueryKey } from '@tanstack/react-query';
 import type { EngineClient } from '@/engine/EngineClient';
-import type { Account } from '@/model/account';
-import { matchesOrderFilter, type OrderFilter } from '@/model/filters';
-import type { List } from '@/model/list';
-import { compareOrders, type Order } from '@/model/order';
-import type { PerformanceStats } from '@/model/performance';
-import type { Position } from '@/model/position';
-import type { RiskSnapshot } from '@/model/risk';
-import type { StatusSummary } from '@/model/status';
+import type { Account } from '@/model/api/account';
+import { matchesOrderFilter, type OrderFilter } from '@/model/api/filters';
+import type { List } from '@/model/parsing/list';
+import { compareOrders, type Order } from '@/model/api/order';
+import type { PerformanceStats } from '@/model/api/performance';
+import type { Position } from '@/model/api/position';
+import type { RiskSnapshot } from '@/model/api/risk';
+import type { StatusSummary } from '@/model/api/status';
 import { queryKeys } from '@/session/queryKeys';
 
 export interface QueryDefinition<Data> {

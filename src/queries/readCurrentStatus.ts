@@ -1,4 +1,4 @@
-import type { EngineStatus } from '@/model/status';
+import type { EngineStatus } from '@/model/api/status';
 import { queryKeys } from '@/session/queryKeys';
 import type { Session } from '@/session/Session';
 

@@ -1,8 +1,8 @@
-import { getActivity, type ActivityEvent } from '@/model/activity';
-import { createList, type List } from '@/model/list';
-import type { LogEntry } from '@/model/logEntry';
-import type { Order } from '@/model/order';
-import type { Signal } from '@/model/signal';
+import { getActivity, type ActivityEvent } from '@/model/history/activity';
+import { createList, type List } from '@/model/parsing/list';
+import type { LogEntry } from '@/model/api/logEntry';
+import type { Order } from '@/model/api/order';
+import type { Signal } from '@/model/api/signal';
 import { useOrders } from './engineQueries';
 import { useLogs, useSignals, type FeedQuery } from './feedQueries';
 import { useIsEngineOffline, type EngineQuery } from './useEngineQuery';

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { toEngineError, type EngineError } from '@/engine/EngineError';
-import { appendPage, type Feed } from '@/model/feed';
+import { appendPage, type Feed } from '@/model/history/feed';
 import { useSession } from '@/session/SessionContext';
 import type { FeedSource } from './feedDefinition';
 import type { EngineQuery } from './useEngineQuery';

@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
-import { Button } from '@/ui/Button';
-import { MessageScreen } from '@/ui/MessageScreen';
+import { Button } from '@/ui/buttons/Button';
+import { MessageScreen } from '@/ui/feedback/MessageScreen';
 import { DemoBanner } from './DemoBanner';
 
 export function NotFoundScreen(): ReactElement {

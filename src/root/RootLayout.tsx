@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useServices } from '@/services/ServicesContext';
 import { useSessionState } from '@/session/SessionContext';
 import { useColors } from '@/ui/theme';
-import { ToastHost } from '@/ui/toast';
+import { ToastHost } from '@/ui/feedback/toast';
 import { DARK_COLORS, type Colors } from '@/ui/tokens';
 import { ForgetFailureScreen, LoadFailureScreen } from './StorageFailureScreens';
 

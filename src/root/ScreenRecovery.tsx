@@ -1,11 +1,11 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { StackScreen } from '@/components/StackScreen';
-import { TabScreen } from '@/components/TabScreen';
+import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
+import { StackScreen } from '@/components/screen/StackScreen';
+import { TabScreen } from '@/components/screen/TabScreen';
 import { ControlsCard } from '@/controls/ControlsCard';
-import { EmptyState } from '@/ui/EmptyState';
+import { EmptyState } from '@/ui/feedback/EmptyState';
 
 /** Includes Controls, because the screen that failed can be Dashboard. */
 function RecoveryContent({ retry }: ErrorBoundaryProps): ReactElement {

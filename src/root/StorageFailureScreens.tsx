@@ -3,10 +3,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTransition, type ReactElement } from 'react';
 import { ForgetButton } from '@/components/ForgetButton';
 import { useSessionActions } from '@/session/SessionContext';
-import { Button } from '@/ui/Button';
-import { MessageScreen } from '@/ui/MessageScreen';
-import { SheetHost } from '@/ui/SheetHost';
-import { showToast } from '@/ui/toast';
+import { Button } from '@/ui/buttons/Button';
+import { MessageScreen } from '@/ui/feedback/MessageScreen';
+import { SheetHost } from '@/ui/sheet/SheetHost';
+import { showToast } from '@/ui/feedback/toast';
 
 /** `attempt` resolves to whether it succeeded. A failure leaves the same screen, so a toast says so. */
 function useRetry(attempt: () => Promise<boolean>): { isPending: boolean; retry: () => void } {

@@ -7,12 +7,12 @@ import RadioTower from 'lucide-react-native/icons/radio-tower';
 import ShieldHalf from 'lucide-react-native/icons/shield-half';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getDailyLoss, type DailyLoss } from '@/model/dailyLoss';
+import { getDailyLoss, type DailyLoss } from '@/model/figures/dailyLoss';
 import { useSecondaryRisk } from '@/queries/engineQueries';
 import { usePrefetchList, type ListEndpoint } from '@/queries/usePrefetchList';
-import { TabButton, type TabBadge } from '@/ui/TabButton';
+import { TabButton, type TabBadge } from '@/ui/buttons/TabButton';
 import { useColors } from '@/ui/theme';
-import { useSelectionHandler } from '@/ui/useSelectionHandler';
+import { useSelectionHandler } from '@/ui/inputs/useSelectionHandler';
 
 interface Tab {
   routeName: string;

@@ -2,16 +2,16 @@
 import type { Query } from '@tanstack/react-query';
 import * as z from 'zod';
 import { parseJson } from '@/engine/http/parseJson';
-import { accountSchema } from '@/model/account';
-import { truncateFeed, type Feed } from '@/model/feed';
-import { logEntrySchema } from '@/model/logEntry';
-import { orderSchema } from '@/model/order';
-import { performanceSchema } from '@/model/performance';
-import { positionSchema } from '@/model/position';
-import { riskSchema } from '@/model/risk';
-import { signalSchema } from '@/model/signal';
-import { statusSchema } from '@/model/status';
-import { validateValue } from '@/model/validation';
+import { accountSchema } from '@/model/api/account';
+import { truncateFeed, type Feed } from '@/model/history/feed';
+import { logEntrySchema } from '@/model/api/logEntry';
+import { orderSchema } from '@/model/api/order';
+import { performanceSchema } from '@/model/api/performance';
+import { positionSchema } from '@/model/api/position';
+import { riskSchema } from '@/model/api/risk';
+import { signalSchema } from '@/model/api/signal';
+import { statusSchema } from '@/model/api/status';
+import { validateValue } from '@/model/parsing/validation';
 
 /** Increment when a model changes. A cache of another version is discarded, not migrated. */
 const CACHE_VERSION = 1;

@@ -4,7 +4,7 @@ import {
   credentialsSchema,
   type Connection,
   type Credentials,
-} from '@/model/connection';
+} from '@/model/connection/connection';
 import type { KeyValueStore, Services } from '@/services/Services';
 import { decodeRecord, encodeRecord } from './versionedStorage';
 

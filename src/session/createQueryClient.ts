@@ -1,7 +1,7 @@
 import { QueryCache, QueryClient, type NetworkMode } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 import { toEngineError } from '@/engine/EngineError';
-import type { TradingMode } from '@/model/status';
+import type { TradingMode } from '@/model/api/status';
 import { isStatusQuery, subscribeToStatus } from './subscribeToStatus';
 
 /** Bounds `Retry-After`: a wrong value must not stop polling for good, or overflow a timer. */

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { Connection, Credentials } from '@/model/connection';
+import type { Connection, Credentials } from '@/model/connection/connection';
 import { DEFAULT_SETTINGS, type Settings } from '@/model/settings';
 import type { Services } from '@/services/Services';
 import { deleteCache } from './cacheStorage';

@@ -1,4 +1,4 @@
-import type { LogFilter, OrderFilter, SignalFilter } from '@/model/filters';
+import type { LogFilter, OrderFilter, SignalFilter } from '@/model/api/filters';
 
 /** The first element of a key is the endpoint. The stored cache depends on these shapes. */
 export const queryKeys = {

@@ -1,5 +1,5 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
-import type { EngineStatus } from '@/model/status';
+import type { EngineStatus } from '@/model/api/status';
 import { queryKeys } from './queryKeys';
 
 export function isStatusQuery(query: Pick<Query, 'queryKey'>): boolean {

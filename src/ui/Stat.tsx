@@ -2,7 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FittedFigure } from './FittedFigure';
 import { layoutStyles } from './layoutStyles';
-import { TextSkeleton } from './Skeleton';
+import { TextSkeleton } from './feedback/Skeleton';
 import { StatGrid } from './StatGrid';
 import { Text } from './Text';
 import type { Tone } from './theme';

@@ -1,7 +1,7 @@
 import { noop } from '@tanstack/react-query';
 import fc from 'fast-check';
 import { createController } from '@/controls/createController';
-import { CONTROL_ACTIONS } from '@/model/control';
+import { CONTROL_ACTIONS } from '@/model/api/control';
 import { defineStatusQuery } from '@/queries/queryDefinitions';
 import { createSessionStore } from '@/session/createSessionStore';
 import { storeSession } from '@dev/fakes/storeSession';

@@ -1,5 +1,5 @@
 import { createFlattenProgress, updateFlattenProgress } from '@/model/flattenProgress';
-import { createList } from '@/model/list';
+import { createList } from '@/model/parsing/list';
 import { createOrder, createPosition } from '@test/support/builders';
 
 const UNREADABLE_LIST = { ...createList([]), invalidCount: 1 };

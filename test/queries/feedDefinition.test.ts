@@ -1,5 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
-import { createList } from '@/model/list';
+import { createList } from '@/model/parsing/list';
 import { defineFeedQuery } from '@/queries/feedDefinition';
 
 /** Returns a function that reads the feed from an engine whose only page holds `ids`. */

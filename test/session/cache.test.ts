@@ -1,4 +1,4 @@
-import { appendPage, createFeed } from '@/model/feed';
+import { appendPage, createFeed } from '@/model/history/feed';
 import { queryKeys } from '@/session/queryKeys';
 import { MOCK_TOKEN } from '@dev/mock-engine/options';
 import { createLogEntry, createPage, createPosition } from '@test/support/builders';

@@ -1,5 +1,5 @@
 import { checkEngine } from '@/engine/diagnostics/checkEngine';
-import { describeProblem } from '@/model/validation';
+import { describeProblem } from '@/model/parsing/validation';
 import type { MockEngine } from '@dev/mock-engine/createMockEngine';
 import { createInProcessTarget } from './httpTargets';
 

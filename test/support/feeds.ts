@@ -1,4 +1,4 @@
-import { SEARCH_DEBOUNCE_MS } from '@/ui/SearchField';
+import { SEARCH_DEBOUNCE_MS } from '@/ui/inputs/SearchField';
 import { createLogEntry } from './builders';
 import { advanceTime, typeText } from './renderApp';
 

@@ -1,6 +1,6 @@
 import { parseResponse } from '@/engine/endpoints';
 import { parseJson } from '@/engine/http/parseJson';
-import { describeProblem } from '@/model/validation';
+import { describeProblem } from '@/model/parsing/validation';
 import {
   createAccount,
   createLogEntry,

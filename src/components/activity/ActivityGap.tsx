@@ -5,7 +5,7 @@ import { layoutStyles } from '@/ui/layoutStyles';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 import { RADIUS, SPACING } from '@/ui/tokens';
-import { PagingFooter } from '../PagingFooter';
+import { PagingFooter } from '../list/PagingFooter';
 
 /** Names the sources that have unloaded pages, and offers the next page of each. */
 export function ActivityGap({ activity }: { activity: ActivityQuery }): ReactElement {

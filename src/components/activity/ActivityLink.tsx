@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ListCard, ListRow } from '@/ui/ListRow';
+import { ListCard, ListRow } from '@/ui/rows/ListRow';
 import { getActivityHref } from '../routes';
 
 export function ActivityLink({ symbol }: { symbol: string }): ReactElement {

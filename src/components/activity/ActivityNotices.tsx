@@ -1,12 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
-import type { List } from '@/model/list';
+import type { List } from '@/model/parsing/list';
 import type { ActivityQuery } from '@/queries/useActivity';
 import { useConnectionProblem } from '@/queries/useConnectionProblem';
 import type { EngineQuery } from '@/queries/useEngineQuery';
-import { Notice } from '@/ui/Notice';
-import { ErrorNotice, InvalidRowsNotice } from '../EngineErrorViews';
-import { useDescribeError } from '../useDescribeError';
+import { Notice } from '@/ui/feedback/Notice';
+import { ErrorNotice, InvalidRowsNotice } from '../query/EngineErrorViews';
+import { useDescribeError } from '../query/useDescribeError';
 
 interface SourceProps {
   query: EngineQuery<List<unknown>>;

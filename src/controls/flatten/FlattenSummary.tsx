@@ -1,10 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '@/ui/IconButton';
+import { IconButton } from '@/ui/buttons/IconButton';
 import { layoutStyles } from '@/ui/layoutStyles';
-import { ProgressBar } from '@/ui/ProgressBar';
-import { RowPressable } from '@/ui/RowPressable';
+import { ProgressBar } from '@/ui/feedback/ProgressBar';
+import { RowPressable } from '@/ui/buttons/RowPressable';
 import { Text } from '@/ui/Text';
 import { useToday } from '@/ui/useClockValue';
 import { useController, useFlattenRun } from '../ControllerProvider';

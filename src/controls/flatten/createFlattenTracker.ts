@@ -5,8 +5,8 @@ import {
   type FlattenProgress,
   type FlattenSnapshot,
 } from '@/model/flattenProgress';
-import type { Position } from '@/model/position';
-import type { TradingMode } from '@/model/status';
+import type { Position } from '@/model/api/position';
+import type { TradingMode } from '@/model/api/status';
 import type { ControlRequest } from '../ControlRequest';
 
 export const FLATTEN_TIMEOUT_SECONDS = 60;

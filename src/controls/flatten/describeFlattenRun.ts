@@ -1,6 +1,6 @@
 import { formatCount } from '@/format/numbers';
 import { formatTimestamp, formatTimeWithSeconds } from '@/format/time';
-import type { Message } from '@/ui/toast';
+import type { Message } from '@/ui/feedback/toast';
 import { formatSymbolList } from '../controlMessages';
 import { FLATTEN_TIMEOUT_SECONDS, type FlattenRun } from './createFlattenTracker';
 

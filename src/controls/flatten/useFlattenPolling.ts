@@ -1,6 +1,6 @@
 import type { EngineClient } from '@/engine/EngineClient';
 import type { FlattenSnapshot } from '@/model/flattenProgress';
-import { getWorkingOrderSymbols } from '@/model/order';
+import { getWorkingOrderSymbols } from '@/model/api/order';
 import { readCurrentStatus } from '@/queries/readCurrentStatus';
 import { useEngineQuery } from '@/queries/useEngineQuery';
 import { useSession } from '@/session/SessionContext';

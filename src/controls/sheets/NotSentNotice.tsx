@@ -1,8 +1,8 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useIsEngineOffline } from '@/queries/useEngineQuery';
-import { Notice } from '@/ui/Notice';
-import { MESSAGE_ICONS, type Message } from '@/ui/toast';
+import { Notice } from '@/ui/feedback/Notice';
+import { MESSAGE_ICONS, type Message } from '@/ui/feedback/toast';
 
 /** Why a sheet's control cannot be sent, or was not sent. */
 export function NotSentNotice({ message }: { message: Message | null }): ReactElement | null {

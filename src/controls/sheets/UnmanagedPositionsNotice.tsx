@@ -2,8 +2,8 @@ import Layers from 'lucide-react-native/icons/layers';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { formatCount } from '@/format/numbers';
-import { countRows } from '@/model/list';
-import { Notice } from '@/ui/Notice';
+import { countRows } from '@/model/parsing/list';
+import { Notice } from '@/ui/feedback/Notice';
 import { formatSymbolList } from '../controlMessages';
 import { useCurrentPositions } from './useCurrentPositions';
 

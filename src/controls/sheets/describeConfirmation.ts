@@ -1,5 +1,5 @@
-import type { ControlAction } from '@/model/control';
-import type { TradingMode } from '@/model/status';
+import type { ControlAction } from '@/model/api/control';
+import type { TradingMode } from '@/model/api/status';
 
 export type SimpleAction = Exclude<ControlAction, 'flatten'>;
 

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import type { ControlAction } from '@/model/control';
-import type { TradingMode } from '@/model/status';
+import type { ControlAction } from '@/model/api/control';
+import type { TradingMode } from '@/model/api/status';
 import { useStatus } from '@/queries/engineQueries';
-import { announceMessage, showToast, type Message } from '@/ui/toast';
+import { announceMessage, showToast, type Message } from '@/ui/feedback/toast';
 import type { Confirmation } from '../checkConfirmation';
 import { useController, useIsActionPending } from '../ControllerProvider';
 import { describeNotSentReason } from '../controlMessages';

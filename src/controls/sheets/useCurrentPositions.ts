@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import type { List } from '@/model/list';
-import type { Position } from '@/model/position';
+import type { List } from '@/model/parsing/list';
+import type { Position } from '@/model/api/position';
 import { usePositions } from '@/queries/engineQueries';
 import type { EngineQuery } from '@/queries/useEngineQuery';
 import { queryKeys } from '@/session/queryKeys';

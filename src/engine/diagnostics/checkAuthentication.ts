@@ -1,4 +1,4 @@
-import type { Problem } from '@/model/validation';
+import type { Problem } from '@/model/parsing/validation';
 import { createOutcome, NO_DATA_OUTCOME, type CheckOutcome } from './report';
 import {
   createRequestProblem,

@@ -1,4 +1,4 @@
-import { describeValue } from '@/model/validation';
+import { describeValue } from '@/model/parsing/validation';
 import { createOutcome, NO_DATA_OUTCOME, type CheckOutcome } from './report';
 import type { EndpointProbes } from './sendProbe';
 

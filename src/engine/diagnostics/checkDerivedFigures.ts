@@ -6,8 +6,8 @@ import {
   checkUnrealizedPnlPercent,
   checkWinRate,
   type CheckedFigure,
-} from '@/model/displayChecks';
-import type { PerformanceStats } from '@/model/performance';
+} from '@/model/figures/displayChecks';
+import type { PerformanceStats } from '@/model/api/performance';
 import { createOutcome, NO_DATA_OUTCOME, type CheckOutcome } from './report';
 import type { EndpointProbes } from './sendProbe';
 

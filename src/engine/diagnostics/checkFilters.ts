@@ -5,8 +5,8 @@ import {
   matchesSignalFilter,
   type LogFilter,
   type SignalFilter,
-} from '@/model/filters';
-import type { Problem } from '@/model/validation';
+} from '@/model/api/filters';
+import type { Problem } from '@/model/parsing/validation';
 import type { EndpointModels } from '../endpoints';
 import type { HttpRequest } from '../http/sendRequest';
 import { createOutcome, NO_DATA_OUTCOME, type CheckOutcome } from './report';

@@ -1,7 +1,7 @@
 import { formatCount } from '@/format/numbers';
-import { getLogEntryKey, type LogEntry } from '@/model/logEntry';
-import { getSignalKey, type Signal } from '@/model/signal';
-import { getValueAtPath, type Problem } from '@/model/validation';
+import { getLogEntryKey, type LogEntry } from '@/model/api/logEntry';
+import { getSignalKey, type Signal } from '@/model/api/signal';
+import { getValueAtPath, type Problem } from '@/model/parsing/validation';
 import { createOutcome, NO_DATA_OUTCOME, type CheckOutcome } from './report';
 import {
   createRequestProblem,

@@ -1,6 +1,6 @@
 import { formatCount } from '@/format/numbers';
 import { truncateText } from '@/format/text';
-import { countRows } from '@/model/list';
+import { countRows } from '@/model/parsing/list';
 import { describeEngineError } from '../describeEngineError';
 import type { EndpointModels, ReadEndpoint } from '../endpoints';
 import { toEngineError, type EngineError } from '../EngineError';

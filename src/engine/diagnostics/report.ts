@@ -1,5 +1,5 @@
 import { formatCount } from '@/format/numbers';
-import type { Problem } from '@/model/validation';
+import type { Problem } from '@/model/parsing/validation';
 
 export interface CheckOutcome {
   /** Only an unreadable or unprotected endpoint is `failed`. The app works despite a `warning`. */

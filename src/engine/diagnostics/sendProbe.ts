@@ -1,4 +1,4 @@
-import type { Problem } from '@/model/validation';
+import type { Problem } from '@/model/parsing/validation';
 import { parseResponse, type EndpointModels, type ReadEndpoint } from '../endpoints';
 import { toEngineError, type EngineError } from '../EngineError';
 import {

@@ -1,6 +1,11 @@
 import { formatDuration } from '@/format/time';
-import { parseTimestamp } from '@/model/timestamps';
-import { describeValue, formatPath, getValueAtPath, type Problem } from '@/model/validation';
+import { parseTimestamp } from '@/model/parsing/timestamps';
+import {
+  describeValue,
+  formatPath,
+  getValueAtPath,
+  type Problem,
+} from '@/model/parsing/validation';
 import type { ReadEndpoint } from '../endpoints';
 import { createOutcome, NO_DATA_OUTCOME, type CheckOutcome } from './report';
 import type { EndpointProbes, Probe } from './sendProbe';

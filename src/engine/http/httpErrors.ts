@@ -1,4 +1,4 @@
-import { parseTimestamp } from '@/model/timestamps';
+import { parseTimestamp } from '@/model/parsing/timestamps';
 import { EngineError, type EngineErrorKind } from '../EngineError';
 
 function getErrorKind(httpStatus: number): EngineErrorKind {

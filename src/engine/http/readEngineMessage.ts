@@ -1,6 +1,6 @@
 import { truncateText } from '@/format/text';
-import type { Credentials } from '@/model/connection';
-import { getValueAtPath } from '@/model/validation';
+import type { Credentials } from '@/model/connection/connection';
+import { getValueAtPath } from '@/model/parsing/validation';
 import { redactSecrets } from './redactSecrets';
 
 const MAX_MESSAGE_LENGTH = 300;

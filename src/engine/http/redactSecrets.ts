@@ -1,4 +1,4 @@
-import type { Credentials } from '@/model/connection';
+import type { Credentials } from '@/model/connection/connection';
 
 /** Matches `character` as encoders write it: for a slash, `/`, `\/`, `\u002f` and `%2F`. */
 function createCharacterPattern(character: string): string {

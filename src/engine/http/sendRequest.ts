@@ -1,4 +1,4 @@
-import type { Credentials } from '@/model/connection';
+import type { Credentials } from '@/model/connection/connection';
 import { EngineError, toEngineError } from '../EngineError';
 import { MAX_RESPONSE_MEGABYTES } from '../limits';
 import { createHttpError } from './httpErrors';

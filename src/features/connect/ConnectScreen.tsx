@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BackButton } from '@/components/BackButton';
+import { BackButton } from '@/components/screen/BackButton';
 import { Screen } from '@/ui/Screen';
-import { SheetHost } from '@/ui/SheetHost';
+import { SheetHost } from '@/ui/sheet/SheetHost';
 import { Text } from '@/ui/Text';
 import { ConnectionForm } from './ConnectionForm';
 

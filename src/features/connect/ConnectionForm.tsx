@@ -9,10 +9,10 @@ import {
   getReusableCredentials,
   type ConnectionFormValues,
   type SavedConnection,
-} from '@/model/connectionForm';
-import { engineUrlSchema } from '@/model/engineUrl';
-import { Button } from '@/ui/Button';
-import { Notice } from '@/ui/Notice';
+} from '@/model/connection/connectionForm';
+import { engineUrlSchema } from '@/model/connection/engineUrl';
+import { Button } from '@/ui/buttons/Button';
+import { Notice } from '@/ui/feedback/Notice';
 import { AdvancedSection } from './AdvancedSection';
 import { createFormResolver } from './createFormResolver';
 import { DiscardChangesSheet } from './DiscardChangesSheet';

@@ -2,8 +2,8 @@ import { usePreventRemove } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
-import { Button } from '@/ui/Button';
-import { Sheet, SheetHeader } from '@/ui/Sheet';
+import { Button } from '@/ui/buttons/Button';
+import { Sheet, SheetHeader } from '@/ui/sheet/Sheet';
 
 const TITLE = 'Discard changes?';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { StackScreen } from '@/components/StackScreen';
-import type { ConnectionFormValues } from '@/model/connectionForm';
+import { StackScreen } from '@/components/screen/StackScreen';
+import type { ConnectionFormValues } from '@/model/connection/connectionForm';
 import type { Session } from '@/session/Session';
 import { useSession } from '@/session/SessionContext';
 import { Text } from '@/ui/Text';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useController, type FieldPathByValue } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import type { ConnectionFormValues } from '@/model/connectionForm';
-import { TextField, type TextFieldProps } from '@/ui/TextField';
+import type { ConnectionFormValues } from '@/model/connection/connectionForm';
+import { TextField, type TextFieldProps } from '@/ui/inputs/TextField';
 import type { ConnectFailure } from './describeConnectFailure';
 import { FailureNotice } from './FailureNotice';
 import { ScrollTarget } from './FormLayout';

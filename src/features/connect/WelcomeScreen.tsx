@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showStorageFailure } from '@/components/showStorageFailure';
 import { useSessionActions } from '@/session/SessionContext';
-import { Button } from '@/ui/Button';
+import { Button } from '@/ui/buttons/Button';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useIsTextLarge } from '@/ui/useIsTextLarge';

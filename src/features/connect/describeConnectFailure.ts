@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { describeEngineError } from '@/engine/describeEngineError';
 import type { EngineError } from '@/engine/EngineError';
-import type { EngineUrl } from '@/model/engineUrl';
+import type { EngineUrl } from '@/model/connection/engineUrl';
 import type { NetworkState } from '@/services/Services';
 
 export interface ConnectFailure {

@@ -3,10 +3,10 @@ import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { toEngineError } from '@/engine/EngineError';
 import { createHttpClient } from '@/engine/http/createHttpClient';
-import type { ConnectionDraft } from '@/model/connectionForm';
+import type { ConnectionDraft } from '@/model/connection/connectionForm';
 import { useServices } from '@/services/ServicesContext';
 import { useSessionActions } from '@/session/SessionContext';
-import { announceMessage } from '@/ui/toast';
+import { announceMessage } from '@/ui/feedback/toast';
 import {
   describeConnectFailure,
   SAVE_FAILURE,

@@ -7,7 +7,7 @@ import { getAlerts, isScanOverdue } from '@/model/alerts';
 import { useSecondaryRisk, useStatus } from '@/queries/engineQueries';
 import { Icon } from '@/ui/Icon';
 import { layoutStyles } from '@/ui/layoutStyles';
-import { RowPressable } from '@/ui/RowPressable';
+import { RowPressable } from '@/ui/buttons/RowPressable';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';

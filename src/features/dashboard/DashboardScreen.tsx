@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { QueryContent } from '@/components/QueryContent';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { TabScreen } from '@/components/TabScreen';
+import { QueryContent } from '@/components/query/QueryContent';
+import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
+import { TabScreen } from '@/components/screen/TabScreen';
 import { ControlsCard } from '@/controls/ControlsCard';
 import { useAccount, usePerformance } from '@/queries/engineQueries';
 import { useScrubStore } from '@/ui/charts/scrubStore';

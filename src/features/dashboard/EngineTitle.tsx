@@ -4,7 +4,7 @@ import { useServerClockValue } from '@/components/useServerClockValue';
 import { formatEnumValue } from '@/format/text';
 import { formatDuration, formatTimestamp } from '@/format/time';
 import { isScanAgeSuspicious } from '@/model/alerts';
-import type { EngineState, EngineStatus } from '@/model/status';
+import type { EngineState, EngineStatus } from '@/model/api/status';
 import { useStatus } from '@/queries/engineQueries';
 import { useIsEngineOffline } from '@/queries/useEngineQuery';
 import { useSession } from '@/session/SessionContext';

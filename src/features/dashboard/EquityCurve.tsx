@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EquityChart } from '@/components/EquityChart';
-import { QueryContent } from '@/components/QueryContent';
+import { QueryContent } from '@/components/query/QueryContent';
 import { useServerClockValue } from '@/components/useServerClockValue';
 import { formatCount } from '@/format/numbers';
 import { formatTimestamp, formatTimeWithSeconds } from '@/format/time';
 import { isAccountOutdated } from '@/model/alerts';
-import type { PerformanceStats } from '@/model/performance';
+import type { PerformanceStats } from '@/model/api/performance';
 import type { EngineQuery } from '@/queries/useEngineQuery';
 import { Card } from '@/ui/Card';
 import type { ScrubStore } from '@/ui/charts/scrubStore';

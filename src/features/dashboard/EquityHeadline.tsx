@@ -7,19 +7,19 @@ import { useAmountFormat } from '@/components/AmountFormat';
 import { useUpdateSettings } from '@/components/useUpdateSettings';
 import { formatSignedPercent, UNKNOWN_VALUE } from '@/format/numbers';
 import { formatDate, getStartOfDay } from '@/format/time';
-import type { Account } from '@/model/account';
-import { getDailyPnlPercent } from '@/model/displayChecks';
-import type { EquityPoint } from '@/model/performance';
-import { ChangeFlash } from '@/ui/ChangeFlash';
+import type { Account } from '@/model/api/account';
+import { getDailyPnlPercent } from '@/model/figures/displayChecks';
+import type { EquityPoint } from '@/model/api/performance';
+import { ChangeFlash } from '@/ui/feedback/ChangeFlash';
 import type { ScrubStore } from '@/ui/charts/scrubStore';
 import { FittedFigure } from '@/ui/FittedFigure';
 import { Icon } from '@/ui/Icon';
-import { RowPressable } from '@/ui/RowPressable';
-import { TextSkeleton } from '@/ui/Skeleton';
+import { RowPressable } from '@/ui/buttons/RowPressable';
+import { TextSkeleton } from '@/ui/feedback/Skeleton';
 import { Text } from '@/ui/Text';
 import { getSignTone } from '@/ui/theme';
 import { useToday } from '@/ui/useClockValue';
-import { useSelectionHandler } from '@/ui/useSelectionHandler';
+import { useSelectionHandler } from '@/ui/inputs/useSelectionHandler';
 
 interface Headline {
   label: string;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { StackScreen } from '@/components/StackScreen';
-import { useBottomPadding } from '@/components/useBottomPadding';
+import { StackScreen } from '@/components/screen/StackScreen';
+import { useBottomPadding } from '@/components/screen/useBottomPadding';
 import { REPORT_SECTIONS } from '@/engine/diagnostics/report';
 import type { HttpTarget } from '@/engine/http/sendRequest';
 import { useSession } from '@/session/SessionContext';
-import { ListSection } from '@/ui/ListSection';
+import { ListSection } from '@/ui/rows/ListSection';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/tokens';
 import { CheckRow } from './CheckRow';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MASKED_AMOUNT, useAmountFormat } from '@/components/AmountFormat';
 import { MAX_LISTED_PROBLEM_COUNT } from '@/engine/diagnostics/report';
-import { maskProblemAmounts } from '@/model/maskProblemAmounts';
-import { describeMismatch, getProblemLocation, type Problem } from '@/model/validation';
+import { maskProblemAmounts } from '@/model/parsing/maskProblemAmounts';
+import { describeMismatch, getProblemLocation, type Problem } from '@/model/parsing/validation';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 

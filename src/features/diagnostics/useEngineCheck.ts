@@ -3,7 +3,7 @@ import { checkEngine, PENDING_REPORT } from '@/engine/diagnostics/checkEngine';
 import { countChecks, summarizeReport, type Report } from '@/engine/diagnostics/report';
 import type { HttpTarget } from '@/engine/http/sendRequest';
 import { useAppState, useIsOffline } from '@/services/ServicesContext';
-import { announceMessage } from '@/ui/toast';
+import { announceMessage } from '@/ui/feedback/toast';
 
 export interface EngineCheck {
   report: Report;

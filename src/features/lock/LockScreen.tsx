@@ -3,11 +3,11 @@ import { useEffect, type ReactElement } from 'react';
 import { describeAuthenticationFailure } from '@/components/describeAuthenticationFailure';
 import { ForgetButton } from '@/components/ForgetButton';
 import type { AuthenticationResult } from '@/services/Services';
-import { Button } from '@/ui/Button';
-import { MessageScreen } from '@/ui/MessageScreen';
-import { Notice } from '@/ui/Notice';
-import { SheetHost } from '@/ui/SheetHost';
-import { announceMessage, MESSAGE_ICONS, type Message } from '@/ui/toast';
+import { Button } from '@/ui/buttons/Button';
+import { MessageScreen } from '@/ui/feedback/MessageScreen';
+import { Notice } from '@/ui/feedback/Notice';
+import { SheetHost } from '@/ui/sheet/SheetHost';
+import { announceMessage, MESSAGE_ICONS, type Message } from '@/ui/feedback/toast';
 
 /** After these results no prompt can succeed until the phone's settings change. */
 const PERMANENT_FAILURES = new Set<AuthenticationResult | null>([

@@ -4,14 +4,14 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { getLogCategoryIcon } from '@/components/getLogCategoryIcon';
 import { formatEnumValue } from '@/format/text';
-import { LOG_CATEGORIES, type LogEntry } from '@/model/logEntry';
-import { pillStyles } from '@/ui/PillGroup';
-import { RadioRow } from '@/ui/RadioRow';
-import { RowPressable } from '@/ui/RowPressable';
-import { Sheet, SheetHeader } from '@/ui/Sheet';
+import { LOG_CATEGORIES, type LogEntry } from '@/model/api/logEntry';
+import { pillStyles } from '@/ui/inputs/PillGroup';
+import { RadioRow } from '@/ui/rows/RadioRow';
+import { RowPressable } from '@/ui/buttons/RowPressable';
+import { Sheet, SheetHeader } from '@/ui/sheet/Sheet';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
-import { useSelectionHandler } from '@/ui/useSelectionHandler';
+import { useSelectionHandler } from '@/ui/inputs/useSelectionHandler';
 
 /** The sheet is not virtualized, and an engine can use any number of categories. */
 const MAX_CATEGORY_COUNT = 30;

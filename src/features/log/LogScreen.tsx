@@ -1,20 +1,20 @@
 import Logs from 'lucide-react-native/icons/logs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { DayHeadingSkeleton } from '@/components/DayHeading';
-import { FeedList } from '@/components/FeedList';
+import { DayHeadingSkeleton } from '@/components/list/DayHeading';
+import { FeedList } from '@/components/list/FeedList';
 import { LogEntryRow } from '@/components/LogEntryRow';
-import { TabScreen } from '@/components/TabScreen';
-import { useFilter } from '@/components/useFilter';
+import { TabScreen } from '@/components/screen/TabScreen';
+import { useFilter } from '@/components/list/useFilter';
 import { formatEnumValue } from '@/format/text';
-import type { LogFilter } from '@/model/filters';
-import { LOG_LEVELS } from '@/model/logEntry';
+import type { LogFilter } from '@/model/api/filters';
+import { LOG_LEVELS } from '@/model/api/logEntry';
 import { useLogs } from '@/queries/feedQueries';
-import { EmptyState } from '@/ui/EmptyState';
-import { FilterBar } from '@/ui/FilterBar';
-import { PillGroup } from '@/ui/PillGroup';
-import { SearchField } from '@/ui/SearchField';
-import { TimelineSkeleton } from '@/ui/TimelineRow';
+import { EmptyState } from '@/ui/feedback/EmptyState';
+import { FilterBar } from '@/ui/inputs/FilterBar';
+import { PillGroup } from '@/ui/inputs/PillGroup';
+import { SearchField } from '@/ui/inputs/SearchField';
+import { TimelineSkeleton } from '@/ui/rows/TimelineRow';
 import { CategoryFilter } from './CategoryFilter';
 
 const LEVEL_OPTIONS = [

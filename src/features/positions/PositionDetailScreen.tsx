@@ -1,13 +1,13 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
-import { QueryContent } from '@/components/QueryContent';
+import { QueryContent } from '@/components/query/QueryContent';
 import { useRouteParameter } from '@/components/routes';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { StackScreen } from '@/components/StackScreen';
-import { findPosition, parsePositionSymbol } from '@/model/positionKeys';
+import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
+import { StackScreen } from '@/components/screen/StackScreen';
+import { findPosition, parsePositionSymbol } from '@/model/positions/positionKeys';
 import { usePositions, useStatus } from '@/queries/engineQueries';
 import { useActivity } from '@/queries/useActivity';
-import { EmptyState } from '@/ui/EmptyState';
+import { EmptyState } from '@/ui/feedback/EmptyState';
 import { LatestBuyCard } from './detail/LatestBuyCard';
 import { MissingPosition } from './detail/MissingPosition';
 import { PositionFigures } from './detail/PositionFigures';

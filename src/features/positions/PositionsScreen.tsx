@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TabScreen } from '@/components/TabScreen';
-import type { OrderFilter } from '@/model/filters';
-import type { PositionSort } from '@/model/positionSort';
+import { TabScreen } from '@/components/screen/TabScreen';
+import type { OrderFilter } from '@/model/api/filters';
+import type { PositionSort } from '@/model/positions/positionSort';
 import { useOrders, usePositions } from '@/queries/engineQueries';
-import { SegmentedControl } from '@/ui/SegmentedControl';
-import type { SelectOption } from '@/ui/SelectOption';
+import { SegmentedControl } from '@/ui/inputs/SegmentedControl';
+import type { SelectOption } from '@/ui/inputs/SelectOption';
 import { SPACING } from '@/ui/tokens';
 import { OrderList } from './list/OrderList';
 import { PositionList } from './list/PositionList';

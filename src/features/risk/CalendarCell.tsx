@@ -2,7 +2,7 @@ import { use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAmountFormat } from '@/components/AmountFormat';
 import { getRoundedSign } from '@/format/numbers';
-import type { CalendarDay } from '@/model/pnlCalendar';
+import type { CalendarDay } from '@/model/figures/pnlCalendar';
 import { FittedFigure } from '@/ui/FittedFigure';
 import { getSpokenText } from '@/ui/getSpokenText';
 import { layoutStyles } from '@/ui/layoutStyles';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useAmountFormat } from '@/components/AmountFormat';
 import { formatDate, formatTime, getStartOfDay } from '@/format/time';
-import type { EquityPoint } from '@/model/performance';
+import type { EquityPoint } from '@/model/api/performance';
 import type { ScrubStore } from '@/ui/charts/scrubStore';
 import { Stat } from '@/ui/Stat';
 import { useToday } from '@/ui/useClockValue';

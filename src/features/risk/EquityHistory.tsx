@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { EquityChart } from '@/components/EquityChart';
 import { formatCount } from '@/format/numbers';
 import { formatDate } from '@/format/time';
-import type { PerformanceStats } from '@/model/performance';
+import type { PerformanceStats } from '@/model/api/performance';
 import type { ScrubStore } from '@/ui/charts/scrubStore';
 import { Card } from '@/ui/Card';
-import { TextSkeleton } from '@/ui/Skeleton';
+import { TextSkeleton } from '@/ui/feedback/Skeleton';
 import { useToday } from '@/ui/useClockValue';
 import { DateAxis } from './DateAxis';
 

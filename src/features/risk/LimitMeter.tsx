@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layoutStyles } from '@/ui/layoutStyles';
-import { PROGRESS_BAR_HEIGHT, ProgressBar } from '@/ui/ProgressBar';
-import { Skeleton, TextSkeleton } from '@/ui/Skeleton';
+import { PROGRESS_BAR_HEIGHT, ProgressBar } from '@/ui/feedback/ProgressBar';
+import { Skeleton, TextSkeleton } from '@/ui/feedback/Skeleton';
 import { Text } from '@/ui/Text';
 
 /** States in words what the color means. */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useAmountFormat } from '@/components/AmountFormat';
-import { QueryContent } from '@/components/QueryContent';
+import { QueryContent } from '@/components/query/QueryContent';
 import { formatCount, formatDecimal, formatPercent } from '@/format/numbers';
-import { getDailyLoss, type DailyLoss } from '@/model/dailyLoss';
-import { getExposurePercent } from '@/model/displayChecks';
-import type { RiskSnapshot } from '@/model/risk';
+import { getDailyLoss, type DailyLoss } from '@/model/figures/dailyLoss';
+import { getExposurePercent } from '@/model/figures/displayChecks';
+import type { RiskSnapshot } from '@/model/api/risk';
 import { useAccount } from '@/queries/engineQueries';
 import type { EngineQuery } from '@/queries/useEngineQuery';
 import { Card } from '@/ui/Card';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { PerformanceStats } from '@/model/performance';
+import type { PerformanceStats } from '@/model/api/performance';
 import { useIsEngineOffline, type EngineQuery } from '@/queries/useEngineQuery';
 import type { ScrubStore } from '@/ui/charts/scrubStore';
 import { layoutStyles } from '@/ui/layoutStyles';
-import { PillGroup } from '@/ui/PillGroup';
+import { PillGroup } from '@/ui/inputs/PillGroup';
 import { MutedContext } from '@/ui/theme';
 import { OPACITY } from '@/ui/tokens';
 import { CurveHeadline } from './CurveHeadline';

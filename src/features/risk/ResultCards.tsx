@@ -1,5 +1,5 @@
 import { useDeferredValue, type ReactElement } from 'react';
-import type { PerformanceStats } from '@/model/performance';
+import type { PerformanceStats } from '@/model/api/performance';
 import { CalendarCard } from './CalendarCard';
 import { DailyPnlCard } from './DailyPnlCard';
 import { SummaryCard } from './SummaryCard';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { QueryContent } from '@/components/QueryContent';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { TabScreen } from '@/components/TabScreen';
+import { QueryContent } from '@/components/query/QueryContent';
+import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
+import { TabScreen } from '@/components/screen/TabScreen';
 import { usePerformance, useRisk } from '@/queries/engineQueries';
 import { useScrubStore } from '@/ui/charts/scrubStore';
 import { EquityHistory, EquityHistorySkeleton, UnknownEquityHistory } from './EquityHistory';

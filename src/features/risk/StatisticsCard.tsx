@@ -2,14 +2,14 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useAmountFormat } from '@/components/AmountFormat';
-import type { PerformanceStats } from '@/model/performance';
-import { MIN_SAMPLE_TRADE_COUNT } from '@/model/performanceSummary';
+import type { PerformanceStats } from '@/model/api/performance';
+import { MIN_SAMPLE_TRADE_COUNT } from '@/model/figures/performanceSummary';
 import { Card } from '@/ui/Card';
-import { EmptyState } from '@/ui/EmptyState';
+import { EmptyState } from '@/ui/feedback/EmptyState';
 import { Stat } from '@/ui/Stat';
 import { StatGrid } from '@/ui/StatGrid';
 import { Text } from '@/ui/Text';
-import type { Action } from '@/ui/TextButton';
+import type { Action } from '@/ui/buttons/TextButton';
 import { useIsTextLarge } from '@/ui/useIsTextLarge';
 import { describeStatistics, STATISTIC_LABELS } from './describeStatistics';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { formatCount } from '@/format/numbers';
-import type { PerformanceStats } from '@/model/performance';
-import { getBreakEvenCount } from '@/model/performanceSummary';
+import type { PerformanceStats } from '@/model/api/performance';
+import { getBreakEvenCount } from '@/model/figures/performanceSummary';
 import { layoutStyles } from '@/ui/layoutStyles';
-import { PROGRESS_BAR_HEIGHT } from '@/ui/ProgressBar';
+import { PROGRESS_BAR_HEIGHT } from '@/ui/feedback/ProgressBar';
 import { Text } from '@/ui/Text';
 import { useToneColor, type Tone } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';

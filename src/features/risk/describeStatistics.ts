@@ -7,8 +7,8 @@ import {
   getAverageLoser,
   getAverageWinner,
   type CheckedFigure,
-} from '@/model/displayChecks';
-import type { PerformanceStats } from '@/model/performance';
+} from '@/model/figures/displayChecks';
+import type { PerformanceStats } from '@/model/api/performance';
 import { getSignTone, type Tone } from '@/ui/theme';
 
 export const STATISTIC_LABELS = [

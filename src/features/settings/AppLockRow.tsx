@@ -5,8 +5,8 @@ import { describeAuthenticationFailure } from '@/components/describeAuthenticati
 import { useUpdateSettings } from '@/components/useUpdateSettings';
 import { useServices } from '@/services/ServicesContext';
 import { useSetting } from '@/session/SessionContext';
-import { SwitchRow } from '@/ui/ListRow';
-import { showToast } from '@/ui/toast';
+import { SwitchRow } from '@/ui/rows/ListRow';
+import { showToast } from '@/ui/feedback/toast';
 
 /** Returns the generic name until the phone has reported its method, or if it cannot. */
 function useBiometricMethodName(): string {

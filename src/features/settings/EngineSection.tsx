@@ -11,10 +11,10 @@ import { UNKNOWN_VALUE } from '@/format/numbers';
 import { truncateText } from '@/format/text';
 import { useStatus } from '@/queries/engineQueries';
 import { useSession, useSessionActions } from '@/session/SessionContext';
-import { ListRow } from '@/ui/ListRow';
-import { TextButton } from '@/ui/TextButton';
+import { ListRow } from '@/ui/rows/ListRow';
+import { TextButton } from '@/ui/buttons/TextButton';
 import { EngineAddress, EngineSummary } from './EngineDetails';
-import { ListSection } from '@/ui/ListSection';
+import { ListSection } from '@/ui/rows/ListSection';
 
 const MAX_VERSION_LENGTH = 24;
 

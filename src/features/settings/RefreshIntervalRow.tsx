@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useUpdateSettings } from '@/components/useUpdateSettings';
 import { MAX_REFRESH_SEC, MIN_REFRESH_SEC } from '@/model/settings';
 import { useSetting } from '@/session/SessionContext';
-import { ListRow } from '@/ui/ListRow';
-import { ScalePressable } from '@/ui/ScalePressable';
-import { Sheet, SheetHeader } from '@/ui/Sheet';
+import { ListRow } from '@/ui/rows/ListRow';
+import { ScalePressable } from '@/ui/buttons/ScalePressable';
+import { Sheet, SheetHeader } from '@/ui/sheet/Sheet';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
-import { useSelectionHandler } from '@/ui/useSelectionHandler';
+import { useSelectionHandler } from '@/ui/inputs/useSelectionHandler';
 
 const LABEL = 'Refresh interval';
 const INTERVALS_SEC = [MIN_REFRESH_SEC, 10, 15, 20, 30, MAX_REFRESH_SEC];

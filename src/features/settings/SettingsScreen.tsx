@@ -2,15 +2,15 @@ import { useRouter } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { StackScreen } from '@/components/StackScreen';
+import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
+import { StackScreen } from '@/components/screen/StackScreen';
 import { useUpdateSettings } from '@/components/useUpdateSettings';
 import { useSetting } from '@/session/SessionContext';
-import { ListRow, SwitchRow } from '@/ui/ListRow';
+import { ListRow, SwitchRow } from '@/ui/rows/ListRow';
 import { AppLockRow } from './AppLockRow';
 import { EngineSection } from './EngineSection';
 import { RefreshIntervalRow } from './RefreshIntervalRow';
-import { ListSection } from '@/ui/ListSection';
+import { ListSection } from '@/ui/rows/ListSection';
 import { TradingModeSection } from './TradingModeSection';
 
 export function SettingsScreen(): ReactElement {

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useControl } from '@/controls/useControl';
 import type { DisabledReason } from '@/model/controlRules';
 import { useSession } from '@/session/SessionContext';
-import { ListRow } from '@/ui/ListRow';
-import { ListSection } from '@/ui/ListSection';
+import { ListRow } from '@/ui/rows/ListRow';
+import { ListSection } from '@/ui/rows/ListSection';
 
 function describeAvailability(disabledReason: DisabledReason | null): string {
   switch (disabledReason) {

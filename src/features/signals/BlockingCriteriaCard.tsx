@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import type { BlockingCriterion, BlockingSummary } from '@/model/blockingCriteria';
-import { getCheckLabel } from '@/model/checklist';
+import type { BlockingCriterion, BlockingSummary } from '@/model/history/blockingCriteria';
+import { getCheckLabel } from '@/model/history/checklist';
 import { Card } from '@/ui/Card';
 import { Divider } from '@/ui/Divider';
 import { layoutStyles } from '@/ui/layoutStyles';
-import { RowPressable } from '@/ui/RowPressable';
+import { RowPressable } from '@/ui/buttons/RowPressable';
 import { Text } from '@/ui/Text';
-import { TextButton } from '@/ui/TextButton';
+import { TextButton } from '@/ui/buttons/TextButton';
 import { useColors, useToneColor } from '@/ui/theme';
 import { DURATION_MS } from '@/ui/tokens';
 import { useIsTextLarge } from '@/ui/useIsTextLarge';
-import { useSelectionHandler } from '@/ui/useSelectionHandler';
+import { useSelectionHandler } from '@/ui/inputs/useSelectionHandler';
 
 /** At the default text size, without a selected criterion. */
 export const BLOCKING_CARD_HEIGHT = 150;

@@ -4,11 +4,11 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UNKNOWN_VALUE } from '@/format/numbers';
-import { describeCheckResults, getCheckLabel, getChecklist } from '@/model/checklist';
-import { CHECK_KEYS, type Check } from '@/model/signal';
+import { describeCheckResults, getCheckLabel, getChecklist } from '@/model/history/checklist';
+import { CHECK_KEYS, type Check } from '@/model/api/signal';
 import { IconBadge } from '@/ui/IconBadge';
 import { layoutStyles } from '@/ui/layoutStyles';
-import { ListCard } from '@/ui/ListRow';
+import { ListCard } from '@/ui/rows/ListRow';
 import { Text } from '@/ui/Text';
 
 const RESULT_STYLES = {

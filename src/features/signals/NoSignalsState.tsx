@@ -1,7 +1,7 @@
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import type { ReactElement } from 'react';
 import { useControl } from '@/controls/useControl';
-import { EmptyState } from '@/ui/EmptyState';
+import { EmptyState } from '@/ui/feedback/EmptyState';
 
 export function NoSignalsState(): ReactElement {
   const { label, isDisabled, isPending, onPress } = useControl('scan');

@@ -7,12 +7,12 @@ import { SignalActionChip } from '@/components/SignalActionChip';
 import { getExcerpt } from '@/format/matches';
 import { formatConfidence } from '@/format/numbers';
 import { formatTime } from '@/format/time';
-import { countCheckResults } from '@/model/checklist';
-import { getSignalKey, type Signal } from '@/model/signal';
+import { countCheckResults } from '@/model/history/checklist';
+import { getSignalKey, type Signal } from '@/model/api/signal';
 import { Divider } from '@/ui/Divider';
 import { layoutStyles } from '@/ui/layoutStyles';
-import { RowPressable } from '@/ui/RowPressable';
-import { TextSkeleton } from '@/ui/Skeleton';
+import { RowPressable } from '@/ui/buttons/RowPressable';
+import { TextSkeleton } from '@/ui/feedback/Skeleton';
 import { Text } from '@/ui/Text';
 
 interface SignalRowProps {

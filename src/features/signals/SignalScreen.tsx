@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { QueryPlaceholder } from '@/components/QueryContent';
+import { QueryPlaceholder } from '@/components/query/QueryContent';
 import { useRouteParameter } from '@/components/routes';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { StackScreen } from '@/components/StackScreen';
+import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
+import { StackScreen } from '@/components/screen/StackScreen';
 import { useStatus } from '@/queries/engineQueries';
-import { EmptyState } from '@/ui/EmptyState';
+import { EmptyState } from '@/ui/feedback/EmptyState';
 import { MutedContext } from '@/ui/theme';
 import { SignalDetail, SignalDetailSkeleton } from './SignalDetail';
 import { useSignal } from './useSignal';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { TabScreen } from '@/components/TabScreen';
-import { useFilter } from '@/components/useFilter';
-import type { SignalFilter } from '@/model/filters';
-import { SIGNAL_ACTIONS } from '@/model/signal';
+import { TabScreen } from '@/components/screen/TabScreen';
+import { useFilter } from '@/components/list/useFilter';
+import type { SignalFilter } from '@/model/api/filters';
+import { SIGNAL_ACTIONS } from '@/model/api/signal';
 import { useSignals } from '@/queries/feedQueries';
-import { FilterBar } from '@/ui/FilterBar';
-import { PillGroup } from '@/ui/PillGroup';
-import { SearchField } from '@/ui/SearchField';
+import { FilterBar } from '@/ui/inputs/FilterBar';
+import { PillGroup } from '@/ui/inputs/PillGroup';
+import { SearchField } from '@/ui/inputs/SearchField';
 import { SignalList } from './SignalList';
 
 const ACTION_OPTIONS = [

@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { Feed } from '@/model/feed';
-import { getSignalKey, type Signal } from '@/model/signal';
+import type { Feed } from '@/model/history/feed';
+import { getSignalKey, type Signal } from '@/model/api/signal';
 import { useSignals, type FeedQuery } from '@/queries/feedQueries';
 import { queryKeys } from '@/session/queryKeys';
 import { useSession } from '@/session/SessionContext';

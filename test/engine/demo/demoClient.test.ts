@@ -1,7 +1,7 @@
 import { createDemoClient } from '@/engine/demo/createDemoClient';
-import { sumValues } from '@/model/arithmetic';
-import { checkExpectancy, checkProfitFactor, checkWinRate } from '@/model/displayChecks';
-import { sumPositions } from '@/model/positionTotals';
+import { sumValues } from '@/model/figures/arithmetic';
+import { checkExpectancy, checkProfitFactor, checkWinRate } from '@/model/figures/displayChecks';
+import { sumPositions } from '@/model/positions/positionTotals';
 
 const DAY_MS = 86_400_000;
 

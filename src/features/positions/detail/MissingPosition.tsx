@@ -1,10 +1,10 @@
 import Archive from 'lucide-react-native/icons/archive';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { InvalidRowsNotice } from '@/components/EngineErrorViews';
-import type { List } from '@/model/list';
-import type { Position } from '@/model/position';
-import { EmptyState } from '@/ui/EmptyState';
+import { InvalidRowsNotice } from '@/components/query/EngineErrorViews';
+import type { List } from '@/model/parsing/list';
+import type { Position } from '@/model/api/position';
+import { EmptyState } from '@/ui/feedback/EmptyState';
 
 interface MissingPositionProps {
   /** The response that lacks the position. */

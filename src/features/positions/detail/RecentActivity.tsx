@@ -4,12 +4,12 @@ import { ActivityEventRow } from '@/components/activity/ActivityEventRow';
 import { ActivityGap } from '@/components/activity/ActivityGap';
 import { ActivityLink } from '@/components/activity/ActivityLink';
 import { ActivityNotices } from '@/components/activity/ActivityNotices';
-import { QueryContent } from '@/components/QueryContent';
+import { QueryContent } from '@/components/query/QueryContent';
 import { formatDay, formatTime, getStartOfDay } from '@/format/time';
-import type { ActivityEvent } from '@/model/activity';
+import type { ActivityEvent } from '@/model/history/activity';
 import type { ActivityQuery } from '@/queries/useActivity';
 import { Text } from '@/ui/Text';
-import { TimelineSkeleton } from '@/ui/TimelineRow';
+import { TimelineSkeleton } from '@/ui/rows/TimelineRow';
 import { useToday } from '@/ui/useClockValue';
 
 const MAX_EVENT_COUNT = 5;

@@ -1,5 +1,5 @@
-import type { List } from '@/model/list';
-import { findOrder, type Order } from '@/model/order';
+import type { List } from '@/model/parsing/list';
+import { findOrder, type Order } from '@/model/api/order';
 import { useOrders } from '@/queries/engineQueries';
 import type { EngineQuery } from '@/queries/useEngineQuery';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount, formatPercent } from '@/format/numbers';
-import { getAllocation, type Allocation } from '@/model/allocation';
-import type { Position } from '@/model/position';
-import { Skeleton, TextSkeleton } from '@/ui/Skeleton';
+import { getAllocation, type Allocation } from '@/model/positions/allocation';
+import type { Position } from '@/model/api/position';
+import { Skeleton, TextSkeleton } from '@/ui/feedback/Skeleton';
 import { Text } from '@/ui/Text';
 import { applyOpacity, useToneColor } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';

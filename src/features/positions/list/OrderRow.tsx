@@ -10,9 +10,9 @@ import {
 import { getOrderHref } from '@/components/routes';
 import { formatEnumValue } from '@/format/text';
 import { formatTimestamp } from '@/format/time';
-import { getFillPrice, type Order } from '@/model/order';
+import { getFillPrice, type Order } from '@/model/api/order';
 import { Chip } from '@/ui/Chip';
-import { RowPressable } from '@/ui/RowPressable';
+import { RowPressable } from '@/ui/buttons/RowPressable';
 import { Text } from '@/ui/Text';
 import { rowStyles } from './rowStyles';
 

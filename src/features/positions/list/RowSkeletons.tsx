@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Divider } from '@/ui/Divider';
 import { layoutStyles } from '@/ui/layoutStyles';
-import { TextSkeleton } from '@/ui/Skeleton';
+import { TextSkeleton } from '@/ui/feedback/Skeleton';
 import { rowStyles } from './rowStyles';
 
 const ROW_COUNT = 5;

@@ -5,13 +5,13 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { POSITION_SORTS, type PositionSort } from '@/model/positionSort';
+import { POSITION_SORTS, type PositionSort } from '@/model/positions/positionSort';
 import { Icon } from '@/ui/Icon';
-import { RadioRow } from '@/ui/RadioRow';
-import { RowPressable } from '@/ui/RowPressable';
-import { Sheet, SheetHeader } from '@/ui/Sheet';
+import { RadioRow } from '@/ui/rows/RadioRow';
+import { RowPressable } from '@/ui/buttons/RowPressable';
+import { Sheet, SheetHeader } from '@/ui/sheet/Sheet';
 import { Text } from '@/ui/Text';
-import { useSelectionHandler } from '@/ui/useSelectionHandler';
+import { useSelectionHandler } from '@/ui/inputs/useSelectionHandler';
 
 const SORT_OPTIONS = {
   marketValue: { label: 'Market value', icon: ArrowDownWideNarrow },
