@@ -14,8 +14,8 @@ export function getButton(page: Page, name: string | RegExp): Locator {
 /** Presses "Hold to flatten" without releasing it. */
 async function startHold(page: Page): Promise<void> {
   const button = getButton(page, 'Hold to flatten');
-  await button.hover();
-  // A sheet that is still sliding moves the button away from the pointer.
+  await button.waitFor();
+  // `hover` scrolls its target into view, which would displace a sheet that is still sliding.
   await waitForAnimations(page);
   await button.hover();
   await page.mouse.down();
