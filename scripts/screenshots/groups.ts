@@ -8,6 +8,7 @@ import {
 } from '@dev/browser/screens';
 import type { MockOptions } from '@dev/mock-engine/options';
 import { clearData, setExtremeValues } from './engineStates';
+import { SHEET_STATES } from './sheetStates';
 import { SINGLE_STATES } from './singleStates';
 
 /** Scenarios that share a state, and therefore a contact sheet. */
@@ -76,6 +77,7 @@ export const GROUPS: Group[] = [
   { name: 'small', scenarios: ALL_SCREENS, isSmall: true },
   { name: 'extreme', scenarios: EXTREME_SCENARIOS },
   { name: 'single-states', scenarios: SINGLE_STATES },
+  { name: 'sheet-states', scenarios: SHEET_STATES },
   {
     name: 'loading',
     scenarios: extendScenarios(DATA_SCREENS, {
