@@ -78,3 +78,11 @@ export function updateFlattenProgress(
   const isFlat = unreadableRowCount === 0 && symbols.every(({ state }) => state === 'closed');
   return { symbols, unreadableRowCount, isFlat };
 }
+
+/** For an account that can no longer be read: a position that was open may have closed since. */
+export function markUnclosedAsUnknown(progress: FlattenProgress): FlattenProgress {
+  const symbols = progress.symbols.map((entry): SymbolProgress =>
+    entry.state === 'closed' ? entry : { ...entry, state: 'unknown' },
+  );
+  return { ...progress, symbols };
+}

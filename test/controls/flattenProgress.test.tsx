@@ -128,3 +128,10 @@ test('slow reads that succeed are not reported as unreadable', async () => {
   await advanceTime(5000);
   expect(screen.queryByText('Progress can’t be read')).toBeNull();
 });
+
+test('after a change of mode, positions read as not confirmed instead of still open', async () => {
+  const engine = await flattenEngine();
+  engine.data.status.mode = 'live';
+  await advanceTime(3000);
+  expect(screen.getAllByText('Not confirmed')).toHaveLength(5);
+});

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import {
   createFlattenProgress,
+  markUnclosedAsUnknown,
   updateFlattenProgress,
   type FlattenProgress,
   type FlattenSnapshot,
@@ -82,7 +83,7 @@ export function createFlattenTracker(): FlattenTracker {
       if (run.mode === null) updateRun({ mode });
       // Next to the new mode, "flat" would be read as a statement about the other account.
       else if (run.progress.isFlat) clearRun();
-      else updateRun({ hasModeChanged: true });
+      else updateRun({ hasModeChanged: true, progress: markUnclosedAsUnknown(run.progress) });
     },
     clearRun,
   };
